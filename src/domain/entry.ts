@@ -7,14 +7,14 @@ export const MAX_ENTRY_COUNT = 30;
 export const MAX_SET_COUNT = 30;
 export const MAX_WARMUP_SET_COUNT = 3;
 export const MAX_WEIGHT_KG = 1000;
+export const MAX_REPS = 100;
+export const MAX_HOLD_SECONDS = 3600;
 export const MIN_REST_SECONDS = 15;
 export const MAX_REST_SECONDS = 600;
 
 export const ENTRY_LIMIT_MESSAGE = `A workout holds up to ${MAX_ENTRY_COUNT} exercises.`;
 export const SET_LIMIT_MESSAGE = `An exercise holds up to ${MAX_SET_COUNT} sets.`;
 
-export const repsSchema = createIntegerSchema(1, 100, 'reps');
-export const holdSecondsSchema = createIntegerSchema(1, 3600, 'seconds');
 export const restSecondsSchema = createIntegerSchema(MIN_REST_SECONDS, MAX_REST_SECONDS, 'seconds');
 
 /** The values that planned and logged sets share. */
@@ -22,8 +22,8 @@ export const setValuesSchema = z
   .object({
     /** In kilograms, unrounded. */
     weight: z.number().min(0).max(MAX_WEIGHT_KG),
-    reps: repsSchema.optional(),
-    holdSeconds: holdSecondsSchema.optional(),
+    reps: createIntegerSchema(1, MAX_REPS, 'reps').optional(),
+    holdSeconds: createIntegerSchema(1, MAX_HOLD_SECONDS, 'seconds').optional(),
   })
   .refine(
     (set) => (set.reps === undefined) !== (set.holdSeconds === undefined),

@@ -43,10 +43,12 @@ const sessionSchema = z.object({
   entries: z.array(sessionEntrySchema).max(MAX_SESSION_ENTRY_COUNT),
 });
 
+const countdownSchema = z.object({ deadlineMs: z.number(), durationSeconds: z.number() });
+
 /** The session from Start until Save on Summary. It is stored on this phone and never synced. */
 export const currentSessionSchema = sessionSchema.extend({
-  /** When the running rest ends, or null if none was started. */
-  restDeadlineMs: z.number().nullable(),
+  /** The rest that the last completed set started. It has run out once `deadlineMs` has passed. */
+  rest: countdownSchema.nullable(),
 });
 
 /** A session in History. */
@@ -55,6 +57,7 @@ export const finishedSessionSchema = sessionSchema.extend({
   state: z.literal('finished'),
 });
 
+export type Countdown = z.infer<typeof countdownSchema>;
 export type LoggedSet = z.infer<typeof loggedSetSchema>;
 export type SetKind = LoggedSet['kind'];
 export type SessionEntry = z.infer<typeof sessionEntrySchema>;
