@@ -13,6 +13,7 @@ import quads from './exercises/quads.json';
 import shoulders from './exercises/shoulders.json';
 import trapsAndNeck from './exercises/traps-and-neck.json';
 import triceps from './exercises/triceps.json';
+import { getPopularityRank } from './search/popularity';
 
 const ROW_GROUPS: readonly (readonly unknown[])[] = [
   back,
@@ -30,45 +31,6 @@ const ROW_GROUPS: readonly (readonly unknown[])[] = [
   triceps,
 ];
 
-/** In descending order of popularity. */
-export const COMMON_EXERCISE_IDS: readonly string[] = [
-  'barbell-bench-press',
-  'barbell-back-squat',
-  'deadlift',
-  'overhead-press',
-  'barbell-row',
-  'pull-up',
-  'lat-pulldown',
-  'dumbbell-curl',
-  'lateral-raise',
-  'romanian-deadlift',
-  'leg-press',
-  'incline-dumbbell-press',
-  'dumbbell-bench-press',
-  'triceps-pushdown',
-  'seated-cable-row',
-  'leg-extension',
-  'lying-leg-curl',
-  'dumbbell-shoulder-press',
-  'hammer-curl',
-  'barbell-curl',
-  'face-pull',
-  'barbell-hip-thrust',
-  'bulgarian-split-squat',
-  'push-up',
-  'cable-fly',
-  'machine-chest-press',
-  'skull-crusher',
-  'standing-calf-raise',
-  'reverse-fly',
-  'overhead-cable-triceps-extension',
-  'dumbbell-shrug',
-  'plank',
-  'hanging-leg-raise',
-  'cable-crunch',
-  'assisted-pull-up',
-];
-
 let cachedExercises: readonly Exercise[] | undefined;
 let cachedExercisesById: ReadonlyMap<string, Exercise> | undefined;
 
@@ -84,12 +46,11 @@ export function findBundledExercise(id: string): Exercise | undefined {
 }
 
 function sortExercises(exercises: readonly Exercise[]): Exercise[] {
-  const rankById = new Map(COMMON_EXERCISE_IDS.map((id, index) => [id, index]));
   // Bundled names are unique and ASCII, so `<` orders them without the cost of Intl on Hermes.
   return exercises
     .map((exercise) => ({
       exercise,
-      rank: rankById.get(exercise.id) ?? rankById.size,
+      rank: getPopularityRank(exercise.id),
       sortKey: exercise.name.toLowerCase(),
     }))
     .sort((left, right) => left.rank - right.rank || (left.sortKey < right.sortKey ? -1 : 1))
