@@ -129,6 +129,14 @@ describe('ranking', () => {
     expect(searchNames(query)[0]).toBe(expectedName);
   });
 
+  it('prefers the movement to the posture when no exercise has both', () => {
+    expect(searchNames('seated zottman curl')[0]).toBe('Zottman Curl');
+  });
+
+  it('prefers the movement to the equipment when no exercise has both', () => {
+    expect(searchNames('cable concentration curl')[0]).toBe('Concentration Curl');
+  });
+
   it('puts every exercise first for its own name', () => {
     const names = exercises.map((exercise) => exercise.name);
 

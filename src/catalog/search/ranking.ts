@@ -1,8 +1,7 @@
-import { EQUIPMENT_TYPES } from '@/domain/exercise';
-
 import { COMMON_EXERCISE_IDS } from './popularity';
 import type { Label, SearchDocument } from './search-document';
 import type { QueryTerm } from './search-index';
+import { EQUIPMENT_TERMS, POSTURE_TERMS } from './vocabulary';
 
 /** A document's penalties are summed, and the lowest sum ranks first. */
 const PENALTIES = {
@@ -11,6 +10,7 @@ const PENALTIES = {
   differentLabel: 1,
   inexactTerm: 1,
   termInMuscleOrOtherLabel: 1.5,
+  missingPostureTerm: 3,
   missingEquipmentTerm: 4,
   missingTerm: 6,
   untypedEquipmentTerm: 0.4,
@@ -18,13 +18,6 @@ const PENALTIES = {
   leastPopularCommonLift: 0.8,
   uncommonLift: 1.2,
 };
-
-const EQUIPMENT_TERMS: ReadonlySet<string> = new Set([
-  ...EQUIPMENT_TYPES,
-  'band',
-  'kettlebell',
-  'smith',
-]);
 
 interface Score {
   document: SearchDocument;
@@ -114,10 +107,9 @@ function findMatchedIndexes(label: Label, { text, matchedTerms }: QueryTerm): nu
 }
 
 function getPenaltyOutsideLabel(document: SearchDocument, queryTerm: QueryTerm): number {
-  const { equipment } = document.exercise;
-  if (queryTerm.text === equipment) return 0;
-  if (queryTerm.matchedTerms.has(equipment)) return PENALTIES.inexactTerm;
+  if (queryTerm.text === document.exercise.equipment) return 0;
   if (queryTerm.documentIds.has(document.id)) return PENALTIES.termInMuscleOrOtherLabel;
+  if (POSTURE_TERMS.has(queryTerm.text)) return PENALTIES.missingPostureTerm;
   return EQUIPMENT_TERMS.has(queryTerm.text)
     ? PENALTIES.missingEquipmentTerm
     : PENALTIES.missingTerm;

@@ -1,4 +1,4 @@
-import type { Muscle } from '@/domain/exercise';
+import { EQUIPMENT_TYPES, type Muscle } from '@/domain/exercise';
 
 /** Maps singular shorthand and spelling variants to the terms that catalog names use. */
 export const SYNONYMS: ReadonlyMap<string, string> = new Map(
@@ -57,6 +57,16 @@ export const STOP_WORDS: ReadonlySet<string> = new Set([
   'to',
   'with',
 ]);
+
+export const EQUIPMENT_TERMS: ReadonlySet<string> = new Set([
+  ...EQUIPMENT_TYPES,
+  'band',
+  'kettlebell',
+  'smith',
+]);
+
+/** Names often leave these out: a Zottman curl is done standing without saying so. */
+export const POSTURE_TERMS: ReadonlySet<string> = new Set(['flat', 'lying', 'seated', 'standing']);
 
 /** The words, besides the muscle's own id, by which lifters refer to each muscle. */
 export const MUSCLE_KEYWORDS: Record<Muscle, string> = {
