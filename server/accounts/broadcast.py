@@ -8,19 +8,20 @@ from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
 
-BROADCAST_TIMEOUT_SECONDS = 0.5
+BROADCAST_TIMEOUT_SECONDS = 1
 
 
 def get_user_group_name(user_id: UUID) -> str:
     return f"user.{user_id}"
 
 
-async def send_event(group_name: str, event: dict[str, str]) -> None:
+async def send_event(user_id: UUID, event: dict[str, str]) -> None:
+    # The first lookup imports the backend, which must not count towards the timeout.
+    channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
     async with asyncio.timeout(BROADCAST_TIMEOUT_SECONDS):
-        await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group_name, event)
+        await channel_layer.group_send(get_user_group_name(user_id), event)
 
 
 def broadcast_on_commit(user_id: UUID, event: dict[str, str]) -> None:
     """Sends `event` after the commit. A channel layer failure is logged and fails no request."""
-    group_name = get_user_group_name(user_id)
-    transaction.on_commit(lambda: async_to_sync(send_event)(group_name, event), robust=True)
+    transaction.on_commit(lambda: async_to_sync(send_event)(user_id, event), robust=True)

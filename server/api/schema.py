@@ -14,7 +14,7 @@ BODY_ERRORS = (
     errors.MalformedRequestError,
     errors.PayloadTooLargeError,
 )
-UNIVERSAL_ERRORS = (
+UNIVERSAL_ERRORS: tuple[type[errors.ApiError], ...] = (
     errors.MalformedRequestError,
     errors.ServerError,
     errors.ServiceUnavailableError,

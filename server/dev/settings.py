@@ -5,7 +5,7 @@ from pathlib import Path
 
 from config.settings import base
 from config.settings.base import *  # noqa: F403
-from config.settings.connections import build_database_settings
+from config.settings.database import build_database_settings
 
 # DEBUG stays off: the server listens on the LAN, and errors keep their production shape.
 SECRET_KEY = "insecure-development-key-that-signs-only-local-tokens"
@@ -20,7 +20,8 @@ CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?
 CORS_EXPOSE_HEADERS = ["Retry-After"]
 
 # The default connects through the local socket as the operating system's user, as `psql` does.
-DATABASES = build_database_settings(os.environ.get("DATABASE_URL") or "postgres:///ironweek")
+DATABASE_URL = os.environ.get("DATABASE_URL") or "postgres:///ironweek"
+DATABASES = build_database_settings(DATABASE_URL)
 
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CELERY_BROKER_URL = "memory://"

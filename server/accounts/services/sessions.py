@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 
+from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken
@@ -22,7 +23,7 @@ class AuthResult:
 
 
 def get_session_expiry() -> datetime:
-    return timezone.now() + AccessToken.lifetime
+    return timezone.now() + settings.SIMPLE_JWT["ACCESS_TOKEN_LIFETIME"]
 
 
 def issue_token(user: User, session_id: str) -> AuthResult:

@@ -77,14 +77,6 @@ SPECTACULAR_SETTINGS = {
 
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
-CELERY_BROKER_CONNECTION_MAX_RETRIES = None
-# Requests publish tasks, so publishing must fail promptly when the broker is down.
-CELERY_TASK_PUBLISH_RETRY = False
-CELERY_BROKER_TRANSPORT_OPTIONS = {
-    "max_retries": 0,
-    "socket_connect_timeout": 1,
-    "socket_timeout": 2,
-}
 CELERY_BEAT_SCHEDULE = {
     task_name: {"task": task_name, "schedule": timedelta(hours=1)}
     for task_name in [

@@ -7,7 +7,7 @@ from django.core.exceptions import ImproperlyConfigured
 
 from config.settings import base
 from config.settings.base import *  # noqa: F403
-from config.settings.connections import build_channel_layer_settings, build_database_settings
+from config.settings.database import build_database_settings
 
 _REQUIRED_VARIABLES = [
     "SECRET_KEY",
@@ -32,8 +32,32 @@ SECRET_KEY = os.environ["SECRET_KEY"]
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 
 DATABASES = build_database_settings(env("DATABASE_URL"), env.int("DATABASE_POOL_SIZE", default=10))
-CHANNEL_LAYERS = build_channel_layer_settings(env("REDIS_URL"))
+
+redis_key_prefix = env("REDIS_KEY_PREFIX", default="ironweek")
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "CONFIG": {
+            # `socket_timeout` must exceed the 5 s for which the layer blocks on an idle channel.
+            "hosts": [
+                {"address": env("REDIS_URL"), "socket_connect_timeout": 1, "socket_timeout": 10}
+            ],
+            "prefix": f"{redis_key_prefix}:channels",
+        },
+    }
+}
+
 CELERY_BROKER_URL = env("REDIS_URL")
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# Requests publish tasks, so publishing must fail promptly when the broker is down.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{redis_key_prefix}:celery:",
+    "max_retries": 0,
+    "socket_connect_timeout": 1,
+    "socket_timeout": 2,
+}
 
 vars().update(env.email_url("EMAIL_URL"))
 DEFAULT_FROM_EMAIL = env("DEFAULT_FROM_EMAIL")

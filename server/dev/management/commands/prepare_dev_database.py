@@ -15,7 +15,8 @@ def create_database_if_missing() -> None:
         psycopg.connect(**parameters).close()
     except psycopg.OperationalError:
         database_name = parameters["dbname"]
-        with psycopg.connect(**parameters | {"dbname": "postgres"}, autocommit=True) as server:
+        parameters["dbname"] = "postgres"
+        with psycopg.connect(**parameters, autocommit=True) as server:
             query = "SELECT 1 FROM pg_database WHERE datname = %s"
             if server.execute(query, [database_name]).fetchone():
                 raise
