@@ -15,7 +15,7 @@ import trapsAndNeck from './exercises/traps-and-neck.json';
 import triceps from './exercises/triceps.json';
 import { getPopularityRank } from './search/popularity';
 
-const ROW_GROUPS: readonly (readonly unknown[])[] = [
+const ROW_GROUPS: readonly (readonly { id: string }[])[] = [
   back,
   biceps,
   calves,
@@ -31,18 +31,24 @@ const ROW_GROUPS: readonly (readonly unknown[])[] = [
   triceps,
 ];
 
-let cachedExercises: readonly Exercise[] | undefined;
-let cachedExercisesById: ReadonlyMap<string, Exercise> | undefined;
+const ROWS_BY_ID = new Map(ROW_GROUPS.flat().map((row) => [row.id, row]));
 
-/** Returns the common lifts by popularity, then the rest by name. Parses on the first call. */
-export function getBundledExercises(): readonly Exercise[] {
-  cachedExercises ??= sortExercises(ROW_GROUPS.flat().map((row) => exerciseSchema.parse(row)));
-  return cachedExercises;
+const parsedExercisesById = new Map<string, Exercise>();
+let sortedExercises: readonly Exercise[] | undefined;
+
+/** Parses only the requested row, so that the first screen does not wait for the whole catalog. */
+export function findBundledExercise(id: string): Exercise | undefined {
+  const row = ROWS_BY_ID.get(id);
+  if (row && !parsedExercisesById.has(id)) parsedExercisesById.set(id, exerciseSchema.parse(row));
+  return parsedExercisesById.get(id);
 }
 
-export function findBundledExercise(id: string): Exercise | undefined {
-  cachedExercisesById ??= new Map(getBundledExercises().map((exercise) => [exercise.id, exercise]));
-  return cachedExercisesById.get(id);
+/** Returns the common lifts by popularity, then the rest by name. */
+export function getBundledExercises(): readonly Exercise[] {
+  sortedExercises ??= sortExercises(
+    ROW_GROUPS.flat().flatMap(({ id }) => findBundledExercise(id) ?? []),
+  );
+  return sortedExercises;
 }
 
 function sortExercises(exercises: readonly Exercise[]): Exercise[] {

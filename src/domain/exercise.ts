@@ -49,7 +49,7 @@ export const exerciseSchema = z.object({
   secondaryMuscles: muscleListSchema,
   equipment: z.enum(EQUIPMENT_TYPES),
   mediaKey: idSchema.nullable(),
-  formSteps: z.array(createTextSchema(300)).max(10, 'Use at most 10 steps.'),
+  formSteps: z.array(createTextSchema(300)).max(10),
   isCustom: z.boolean(),
   /** True if the weight is the user's standard bar plus equal plates on both sides. */
   usesBar: z.boolean(),

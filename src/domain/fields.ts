@@ -6,7 +6,7 @@ export const MAX_NOTE_LENGTH = 500;
 export type CreateId = () => string;
 
 /** PostgreSQL stores neither NUL nor an unpaired surrogate. */
-const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
 
 export const idSchema = z.string().regex(/^[A-Za-z0-9_-]{1,80}$/);
 
@@ -19,9 +19,9 @@ export const localDateSchema = z.iso.date();
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
+    .overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, ''))
     .trim()
-    .max(maxLength, `Use at most ${maxLength} characters.`)
-    .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'Remove the unreadable character.');
+    .max(maxLength, `Use at most ${maxLength} characters.`);
 }
 
 export function createNameSchema(maxLength: number): z.ZodString {

@@ -1,5 +1,12 @@
 import type { WeightUnit } from './body';
-import { MAX_HOLD_SECONDS, MAX_REPS, MAX_WEIGHT_KG } from './entry';
+import {
+  MAX_HOLD_SECONDS,
+  MAX_REPS,
+  MAX_REST_SECONDS,
+  MAX_WEIGHT_KG,
+  MIN_REST_SECONDS,
+} from './entry';
+import { REST_STEP_SECONDS } from './logging/rest';
 import type { SetField } from './set-values';
 import { getPlateIncrement, type GymSetup } from './weights/plates';
 import { convertFromKg, convertToKg, roundToHundredths } from './weights/units';
@@ -77,3 +84,10 @@ export function getSetFieldRange(field: SetField, gym: GymSetup): NumberRange {
       return createIntegerRange(1, MAX_HOLD_SECONDS, 5, 'seconds');
   }
 }
+
+export const REST_RANGE = createIntegerRange(
+  MIN_REST_SECONDS,
+  MAX_REST_SECONDS,
+  REST_STEP_SECONDS,
+  's',
+);

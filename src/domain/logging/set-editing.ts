@@ -1,7 +1,7 @@
 import { MAX_SET_COUNT, SET_LIMIT_MESSAGE } from '../entry';
 import type { CreateId } from '../fields';
 import { assertWithinLimit } from '../limit-error';
-import type { LoggedSet, SessionEntry } from '../session';
+import type { CurrentSession, LoggedSet, SessionEntry } from '../session';
 import { applySetChange, type SetChange } from '../set-values';
 import { getDropKg } from '../weights/derived-weights';
 import type { GymSetup } from '../weights/plates';
@@ -26,13 +26,24 @@ export function getEditedSets(
   return [editedSet, ...laterSets];
 }
 
-export function editLoggedSet(entry: SessionEntry, change: SetChange, gym: GymSetup): SessionEntry {
+function editLoggedSet(entry: SessionEntry, change: SetChange, gym: GymSetup): SessionEntry {
   const editedSets = getEditedSets(entry, change, gym);
   const sets = entry.sets.map((set) =>
     editedSets.includes(set) ? applySetChange(set, change) : set,
   );
   const affectsWarmups = change.field === 'weight' && getWorkingSets(entry)[0]?.id === change.setId;
   return affectsWarmups ? updateWarmupWeights({ ...entry, sets }, gym) : { ...entry, sets };
+}
+
+export function editSessionSet(
+  session: CurrentSession,
+  change: SetChange,
+  gym: GymSetup,
+): CurrentSession {
+  const entries = session.entries.map((entry) =>
+    entry.sets.some((set) => set.id === change.setId) ? editLoggedSet(entry, change, gym) : entry,
+  );
+  return { ...session, entries };
 }
 
 function insertSet(entry: SessionEntry, index: number, set: LoggedSet): SessionEntry {

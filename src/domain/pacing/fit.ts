@@ -1,3 +1,4 @@
+import type { BaseEntry } from '../entry';
 import { REST_STEP_SECONDS } from '../logging/rest';
 import { removeLoggedSet } from '../logging/set-editing';
 import {
@@ -9,16 +10,20 @@ import {
 } from '../logging/steps';
 import type { SessionEntry } from '../session';
 import { updateEntry } from '../update-entry';
-import type { Workout } from '../workout';
 
 const OFFER_THRESHOLD_MINUTES = 3;
 const MIN_FITTED_REST_SECONDS = 60;
 const MIN_FITTED_SET_COUNT = 2;
 
+/** The planned rests and the planned exercise order. */
+interface FitPlan {
+  restSeconds: number;
+  entries: BaseEntry[];
+}
+
 export interface FitInput {
   schedule: Schedule;
-  /** Supplies the planned rests and the planned exercise order. */
-  plan: Workout;
+  plan: FitPlan;
   /** Returns the length of a variant of `schedule`: an estimate or a projection. */
   getMinutes: (schedule: Schedule) => number;
 }
@@ -33,7 +38,7 @@ function shortenRest(seconds: number, plannedSeconds: number): number {
 }
 
 /** Shortens every rest by one step. Returns null if all are at their minimum. */
-function shortenRests(schedule: Schedule, plan: Workout): Schedule | null {
+function shortenRests(schedule: Schedule, plan: FitPlan): Schedule | null {
   const restSeconds = shortenRest(schedule.restSeconds, plan.restSeconds);
   const entries = schedule.entries.map((entry) => {
     if (entry.restSeconds === null || !hasPendingSet(entry)) return entry;
@@ -54,7 +59,7 @@ function findRemovableSetId(schedule: Schedule, entryId: string): string | undef
 }
 
 /** Returns ever shorter variants of `initialSchedule`: itself, shorter rests, then fewer sets. */
-function listVariants(initialSchedule: Schedule, plan: Workout, entryIds: string[]): Schedule[] {
+function listVariants(initialSchedule: Schedule, plan: FitPlan, entryIds: string[]): Schedule[] {
   const variants = [initialSchedule];
   let schedule = initialSchedule;
   for (let next = shortenRests(schedule, plan); next; next = shortenRests(schedule, plan)) {
@@ -73,7 +78,7 @@ function listVariants(initialSchedule: Schedule, plan: Workout, entryIds: string
 }
 
 /** An exercise that was added mid-session counts as following the plan's last one. */
-function getPlanIndex(entry: SessionEntry, plan: Workout): number {
+function getPlanIndex(entry: SessionEntry, plan: FitPlan): number {
   const index = plan.entries.findIndex(({ id }) => id === entry.plannedEntryId);
   return index === -1 ? plan.entries.length : index;
 }

@@ -28,7 +28,7 @@ export interface Replacement {
   prefill: SetValues;
 }
 
-function getDefaultSetValues(exercise: Exercise, gym: GymSetup): SetValues {
+export function getDefaultSetValues(exercise: Exercise, gym: GymSetup): SetValues {
   const weight = exercise.usesBar
     ? gym.barKg
     : convertToKg(DEFAULT_WEIGHTS[exercise.equipment][gym.unit], gym.unit);

@@ -15,8 +15,10 @@ import { getLoggedSetLabel } from './set-labels';
 import { formatLoad, formatLoadHint, formatSet, formatSetScheme } from './set-text';
 
 export interface NextLine {
-  entry: SessionEntry;
-  /** What to set up for the entry's first pending set. */
+  label: 'Next:' | 'Last exercise' | 'Nothing left';
+  /** The entry that takes focus next, if any. */
+  entry: SessionEntry | null;
+  /** What to set up for its first pending set. */
   detail: string;
 }
 
@@ -60,12 +62,15 @@ function describeNextStep(session: Session, step: Step, gym: GymSetup): string {
   return joinClauses(session.restOn && 'After rest', `round ${round.number} of ${round.count}`);
 }
 
-/** Returns null if no entry other than the focused one is pending. */
-export function getNextLine(session: Session, gym: GymSetup): NextLine | null {
+export function getNextLine(session: Session, gym: GymSetup, remainingMinutes: number): NextLine {
   const step = getNextExerciseStep(session);
-  if (!step) return null;
-  const detail = capitalizeText(describeNextStep(session, step, gym).toLowerCase());
-  return { entry: step.entry, detail };
+  if (step) {
+    const detail = capitalizeText(describeNextStep(session, step, gym).toLowerCase());
+    return { label: 'Next:', entry: step.entry, detail };
+  }
+  return getFocusedStep(session)
+    ? { label: 'Last exercise', entry: null, detail: `About ${remainingMinutes} min left` }
+    : { label: 'Nothing left', entry: null, detail: 'Add an exercise or correct a set' };
 }
 
 /** Returns the text of the rest notification. */

@@ -41,3 +41,9 @@ export function formatHoursAndMinutes(minutes: number): string {
 export function formatCountdown(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
+
+/** Returns "↑ 1,180" or "↓ 0.2". */
+export function formatDifference(difference: number): string {
+  const size = Math.abs(difference);
+  return `${difference > 0 ? '↑' : '↓'} ${Number.isInteger(size) ? formatInteger(size) : size}`;
+}

@@ -1,0 +1,2 @@
+export { CrashScreen as ErrorBoundary } from '@/screens/shell/crash-screen';
+export { RootLayout as default } from '@/screens/shell/root-layout';

@@ -1,0 +1,1 @@
+export { BodyStatsScreen as default } from '@/screens/body-stats/body-stats-screen';

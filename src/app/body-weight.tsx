@@ -1,0 +1,1 @@
+export { BodyWeightScreen as default } from '@/screens/body-weight/body-weight-screen';

@@ -1,0 +1,65 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { type NumberRange, parseNumber } from '@/domain/number-input';
+
+import { ErrorText } from '../base/error-text';
+import { LargeValue } from '../base/large-value';
+import { Caption } from '../base/text';
+import { Footer } from '../layout/screen';
+import { Sheet, SheetHeader } from '../sheets/sheet';
+import { createKeypadInput, Keypad } from './keypad';
+
+interface NumberSheetProps {
+  title: string;
+  hint: string;
+  value: number | null;
+  range: NumberRange;
+  /** Called only with a valid value that the user entered. */
+  onSubmit: (value: number) => void;
+  onClose: () => void;
+}
+
+export function NumberSheet({
+  title,
+  hint,
+  value,
+  range,
+  onSubmit,
+  onClose,
+}: NumberSheetProps): ReactElement {
+  const [initialInput] = useState(createKeypadInput(value));
+  const [input, setInput] = useState(initialInput);
+  const [error, setError] = useState<string | null>(null);
+
+  function confirmInput(): void {
+    // Submitting an untouched value would replace the stored one with its rounded form.
+    if (input !== initialInput) {
+      const parsed = parseNumber(input.text, range);
+      if (parsed.error !== null) return setError(parsed.error);
+      onSubmit(parsed.value);
+    }
+    onClose();
+  }
+
+  return (
+    <Sheet label={title} onClose={onClose}>
+      <SheetHeader title={title} />
+      <Footer>
+        <View>
+          <LargeValue value={input.text || '–'} unitLabel={range.unitLabel} />
+          {error ? <ErrorText message={error} /> : <Caption>{hint}</Caption>}
+        </View>
+        <Keypad
+          input={input}
+          range={range}
+          onChange={(nextInput) => {
+            setInput(nextInput);
+            setError(null);
+          }}
+          onConfirm={confirmInput}
+        />
+      </Footer>
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { Portal } from '@gorhom/portal';
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useStores } from '@/store/stores-context';
+
+import { useBackButton } from './use-back-button';
+
+interface ModalLayerProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Renders above every screen and the tab bar, and hides them from screen readers. The portal
+ * passes props on one render late, so a text input's state belongs inside `children`.
+ */
+export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactElement {
+  const id = useId();
+  const { modalLayers } = useStores();
+  const isCovered = useStore(modalLayers, ({ ids }) => ids.includes(id) && ids.at(-1) !== id);
+  useBackButton(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => modalLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id, modalLayers]);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-label={label}
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </View>
+    </Portal>
+  );
+}

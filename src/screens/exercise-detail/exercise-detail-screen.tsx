@@ -1,0 +1,81 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { SegmentedControl } from '@/components/base/segmented-control';
+import { Caption, Text } from '@/components/base/text';
+import { FormFrames, FormSteps, MuscleCard } from '@/components/exercises/form-guide';
+import { Header } from '@/components/layout/header';
+import { MessageScreen } from '@/components/layout/message-screen';
+import { Footer, Screen, ScrollContent } from '@/components/layout/screen';
+import { PlateCalculator } from '@/components/plates/plate-calculator';
+import type { Exercise } from '@/domain/exercise';
+import { createReplacement } from '@/domain/planning/prefill';
+import { describeExercise } from '@/domain/text/exercise-text';
+import { joinClauses } from '@/domain/text/quantities';
+import { useBodyStats, useExercise, useHistory } from '@/store/selectors';
+
+import { AddToWorkoutButton } from './add-to-workout-button';
+import { ExerciseMenuButton } from './exercise-menu-button';
+import { ProgressTab } from './progress-tab';
+
+const TABS = [
+  { value: 'form', label: 'Form' },
+  { value: 'plates', label: 'Plates' },
+  { value: 'progress', label: 'Progress' },
+];
+
+function PlatesTab({ exercise }: { exercise: Exercise }): ReactElement {
+  const { prefill } = createReplacement(exercise, useHistory(), useBodyStats());
+  const [weightKg, setWeightKg] = useState(prefill.weight);
+  return (
+    <>
+      {!exercise.usesBar && (
+        <Caption>
+          {
+            "This exercise doesn't use your standard bar. If it takes plates, set Bar to the empty weight."
+          }
+        </Caption>
+      )}
+      <PlateCalculator weightKg={weightKg} onChange={setWeightKg} />
+    </>
+  );
+}
+
+export function ExerciseDetailScreen(): ReactElement {
+  const exercise = useExercise(useLocalSearchParams<{ id: string }>().id);
+  const [tab, setTab] = useState('form');
+  if (!exercise) {
+    return (
+      <MessageScreen
+        icon="barbell-outline"
+        title="Exercise not found"
+        message="It may have been deleted."
+      />
+    );
+  }
+  return (
+    <Screen>
+      <Header trailing={<ExerciseMenuButton exercise={exercise} />} />
+      <ScrollContent>
+        <FormFrames exercise={exercise} />
+        <View>
+          <Text role="heading" variant="title">
+            {exercise.name}
+          </Text>
+          <Caption>
+            {joinClauses(describeExercise(exercise), exercise.isCustom && 'your own')}
+          </Caption>
+        </View>
+        <SegmentedControl label="Section" options={TABS} value={tab} onChange={setTab} />
+        {tab === 'form' && <MuscleCard exercise={exercise} />}
+        {tab === 'form' && <FormSteps exercise={exercise} />}
+        {tab === 'plates' && <PlatesTab exercise={exercise} />}
+        {tab === 'progress' && <ProgressTab exercise={exercise} />}
+      </ScrollContent>
+      <Footer>
+        <AddToWorkoutButton exercise={exercise} />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+
+const WRITE_RETRY_DELAY_MS = 2000;
+
+interface StorageStatus {
+  hasWriteError: boolean;
+  unreadableKeys: string[];
+}
+
+/**
+ * JSON over AsyncStorage. Writes land in call order, and a failed one is retried before any later
+ * one starts, so that a kill always leaves a prefix of the writes.
+ */
+export interface Storage {
+  status: StoreApi<StorageStatus>;
+  getKeys(): Promise<readonly string[]>;
+  /** Returns the valid values. An invalid one is left in place and listed in `status`. */
+  read<Value>(keys: readonly string[], schema: z.ZodType<Value>): Promise<Value[]>;
+  write(valuesByKey: [key: string, value: unknown][]): void;
+  remove(keys: string[]): void;
+  waitForWrites(): Promise<void>;
+}
+
+export function waitForTimeout(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
+export function createStorage(): Storage {
+  const status = createStore<StorageStatus>(() => ({ hasWriteError: false, unreadableKeys: [] }));
+  let lastWrite = Promise.resolve();
+
+  async function retryUntilWritten(performWrite: () => Promise<void>): Promise<void> {
+    for (;;) {
+      try {
+        await performWrite();
+        status.setState({ hasWriteError: false });
+        return;
+      } catch {
+        status.setState({ hasWriteError: true });
+        await waitForTimeout(WRITE_RETRY_DELAY_MS);
+      }
+    }
+  }
+
+  function enqueueWrite(performWrite: () => Promise<void>): void {
+    lastWrite = lastWrite.then(() => retryUntilWritten(performWrite));
+  }
+
+  return {
+    status,
+    getKeys: () => AsyncStorage.getAllKeys(),
+    async read(keys, schema) {
+      if (keys.length === 0) return [];
+      const pairs = await AsyncStorage.multiGet(keys);
+      return pairs.flatMap(([key, json]) => {
+        try {
+          return json === null ? [] : [schema.parse(JSON.parse(json))];
+        } catch {
+          status.setState(({ unreadableKeys }) => ({ unreadableKeys: [...unreadableKeys, key] }));
+          return [];
+        }
+      });
+    },
+    write(valuesByKey) {
+      const pairs = valuesByKey.map(([key, value]): [string, string] => [
+        key,
+        JSON.stringify(value),
+      ]);
+      if (pairs.length > 0) enqueueWrite(() => AsyncStorage.multiSet(pairs));
+    },
+    remove(keys) {
+      if (keys.length > 0) enqueueWrite(() => AsyncStorage.multiRemove(keys));
+    },
+    waitForWrites: () => lastWrite,
+  };
+}
