@@ -25,7 +25,7 @@ class TextField(serializers.CharField):
 
 
 class PatternField(serializers.RegexField):
-    """A string that matches `pattern` in full."""
+    """A string that matches `pattern` in full. `pattern` must match only printable ASCII."""
 
     def __init__(self, pattern: str, **kwargs: Any) -> None:
         self.regex = re.compile(f"^{pattern}$")
@@ -36,6 +36,9 @@ class PatternField(serializers.RegexField):
         if not isinstance(data, str) or not self.regex.fullmatch(data):
             self.fail("invalid")
         return data
+
+    def run_validators(self, value: str) -> None:
+        """Skips the inherited validators: the full match implies them, and a batch has many ids."""
 
 
 class DateField(PatternField):

@@ -24,7 +24,7 @@ DATABASE_URL = os.environ.get("DATABASE_URL") or "postgres:///ironweek"
 DATABASES = build_database_settings(DATABASE_URL)
 
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost/"
 CELERY_TASK_ALWAYS_EAGER = True
 
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"

@@ -1,11 +1,13 @@
 """Writes the JSON document of an export."""
 
-import json
 from typing import IO
+
+import orjson
 
 from accounts.models import User
 from accounts.serializers import AccountSerializer
 from api.timestamps import format_timestamp
+from sync.models import select_record_rows
 from sync.serializers.records import serialize_record
 
 
@@ -24,10 +26,8 @@ def serialize_account(user: User) -> dict[str, object]:
 
 def write_document(user: User, output_file: IO[bytes]) -> None:
     """Writes `{account, records}` one record at a time, so that memory use is constant."""
-    output_file.write(f'{{"account": {json.dumps(serialize_account(user))}, "records": ['.encode())
-    records = user.records.filter(deleted=False).order_by("server_updated_at")
-    for index, record in enumerate(records.iterator(chunk_size=200)):
-        separator = ",\n" if index else "\n"
-        line = json.dumps(serialize_record(record), ensure_ascii=False)
-        output_file.write(f"{separator}{line}".encode())
+    output_file.write(b'{"account":' + orjson.dumps(serialize_account(user)) + b',"records":[')
+    for index, row in enumerate(select_record_rows(user, deleted=False).iterator(chunk_size=200)):
+        separator = b",\n" if index else b"\n"
+        output_file.write(separator + orjson.dumps(serialize_record(row)))
     output_file.write(b"\n]}\n")

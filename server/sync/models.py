@@ -1,4 +1,8 @@
+from datetime import datetime
+from typing import TypedDict
+
 from django.db import models
+from django.db.models.functions import Cast
 
 from accounts.models import User
 
@@ -30,3 +34,25 @@ class Record(models.Model):
 
     def __str__(self) -> str:
         return f"{self.type}/{self.record_id}"
+
+
+class RecordRow(TypedDict):
+    type: str
+    record_id: str
+    updated_at: datetime
+    deleted: bool
+    server_updated_at: datetime
+    data_json: str | None
+
+
+def select_record_rows(user: User, **filters: object) -> models.QuerySet[Record, RecordRow]:
+    """Selects in cursor order. `data` stays JSON text, because readers only pass it on."""
+    records = user.records.filter(**filters).order_by("server_updated_at")
+    return records.values(
+        "type",
+        "record_id",
+        "updated_at",
+        "deleted",
+        "server_updated_at",
+        data_json=Cast("data", models.TextField()),
+    )

@@ -6,13 +6,13 @@ from datetime import UTC, datetime, timedelta
 from enum import StrEnum
 
 from django.db import transaction
-from django.db.models import Max
+from django.db.models import Max, Value
 from django.utils import timezone
 
 from accounts.broadcast import broadcast_on_commit
 from accounts.models import User
 from accounts.services.locking import lock_user
-from sync.models import Record
+from sync.models import Record, RecordRow, select_record_rows
 
 PAGE_SIZE = 500
 INITIAL_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
@@ -42,16 +42,15 @@ class UploadResult:
 
 @dataclass(frozen=True)
 class RecordPage:
-    records: list[Record]
+    records: list[RecordRow]
     next_since: datetime
     has_more: bool
 
 
 def get_record_page(user: User, since: datetime = INITIAL_CURSOR) -> RecordPage:
-    changes = user.records.filter(server_updated_at__gt=since).order_by("server_updated_at")
-    rows = list(changes[: PAGE_SIZE + 1])
+    rows = list(select_record_rows(user, server_updated_at__gt=since)[: PAGE_SIZE + 1])
     records = rows[:PAGE_SIZE]
-    next_since = records[-1].server_updated_at if records else since
+    next_since = records[-1]["server_updated_at"] if records else since
     return RecordPage(records, next_since, has_more=len(rows) > PAGE_SIZE)
 
 
@@ -70,7 +69,9 @@ def write_records(user: User, records: Collection[Record]) -> None:
     for record in records:
         cursor += timedelta(microseconds=1)
         record.user = user
-        record.server_updated_at = cursor
+        # An expression makes Django insert with VALUES. Its default, UNNEST, sends `data` as an
+        # array literal, and escaping every quote of the JSON for that doubles the insert's time.
+        record.server_updated_at = Value(cursor)
     Record.objects.bulk_create(
         records,
         update_conflicts=True,

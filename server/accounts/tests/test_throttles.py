@@ -68,8 +68,8 @@ def test_the_counter_resets_after_retry_after(set_rates, advance_clock):
 
 
 def test_concurrent_requests_do_not_exceed_the_rate(set_rates, transactional_db):
-    set_rates(auth_ip="3/hour")
+    set_rates(auth_ip="30/hour")
 
-    responses = run_concurrently(lambda: log_in(EMAIL), count=8)
+    responses = run_concurrently(lambda: log_in(EMAIL), count=40)
 
-    assert sorted(response.status_code for response in responses) == [400] * 3 + [429] * 5
+    assert sorted(response.status_code for response in responses) == [400] * 30 + [429] * 10

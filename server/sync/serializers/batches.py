@@ -9,7 +9,7 @@ from rest_framework import serializers
 from api.fields import ArrayField
 from api.timestamps import format_timestamp
 from api.validation import flatten_errors
-from sync.models import Record
+from sync.models import Record, RecordRow
 from sync.serializers.records import (
     RECORD_TYPES,
     get_record_serializer,
@@ -38,7 +38,7 @@ class RecordField(serializers.Field[Any, Any, Any, Any]):
             path, message = next(iter(flatten_errors(error.detail).items()))
             return Rejection(reason=f"{path}: {message}" if path else message)
 
-    def to_representation(self, value: Record) -> dict[str, Any]:
+    def to_representation(self, value: RecordRow) -> dict[str, Any]:
         return serialize_record(value)
 
 

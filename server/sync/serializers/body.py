@@ -1,16 +1,13 @@
-from typing import Any
-
-from rest_framework.serializers import Serializer
-
 from api.fields import ArrayField, DateField, EnumField, NumberField
+from sync.serializers.base import DataSerializer
 
 
-class BodyWeightSerializer(Serializer[Any]):
+class BodyWeightSerializer(DataSerializer):
     date = DateField()
     weightKg = NumberField(min_value=20, max_value=400)
 
 
-class BodyStatsSerializer(Serializer[Any]):
+class BodyStatsSerializer(DataSerializer):
     heightCm = NumberField(min_value=50, max_value=280, allow_null=True)
     unit = EnumField(["kg", "lb"])
     barKg = NumberField(min_value=0, max_value=100)

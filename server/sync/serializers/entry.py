@@ -2,9 +2,10 @@
 
 from typing import Any
 
-from rest_framework.serializers import Serializer, ValidationError
+from rest_framework.serializers import ValidationError
 
 from api.fields import BooleanField, IntegerField, NumberField
+from sync.serializers.base import DataSerializer
 from sync.serializers.exercise import ExerciseSnapshotSerializer
 from sync.serializers.fields import IdField, NoteField, RestSecondsField
 
@@ -13,7 +14,7 @@ MAX_SET_COUNT = 30
 MAX_WARMUP_SET_COUNT = 3
 
 
-class BaseSetSerializer(Serializer[Any]):
+class BaseSetSerializer(DataSerializer):
     id = IdField()
     weight = NumberField(min_value=0, max_value=1000, help_text="In kilograms, unrounded.")
     reps = IntegerField(min_value=1, max_value=100, required=False)
@@ -27,7 +28,7 @@ class BaseSetSerializer(Serializer[Any]):
         return attrs
 
 
-class BaseEntrySerializer(Serializer[Any]):
+class BaseEntrySerializer(DataSerializer):
     id = IdField()
     exerciseId = IdField()
     exercise = ExerciseSnapshotSerializer()

@@ -1,8 +1,5 @@
-from typing import Any
-
-from rest_framework.serializers import Serializer
-
 from api.fields import ArrayField, BooleanField, EnumField, TextField
+from sync.serializers.base import DataSerializer
 from sync.serializers.fields import ExerciseNameField, IdField
 
 MUSCLES = [
@@ -32,7 +29,7 @@ MUSCLES = [
 EQUIPMENT_TYPES = ["barbell", "dumbbell", "machine", "cable", "bodyweight", "other"]
 
 
-class ExerciseSnapshotSerializer(Serializer[Any]):
+class ExerciseSnapshotSerializer(DataSerializer):
     name = ExerciseNameField()
     equipment = EnumField(EQUIPMENT_TYPES)
     usesBar = BooleanField()

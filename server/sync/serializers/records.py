@@ -5,12 +5,13 @@ from datetime import datetime
 from functools import cache
 from typing import Any
 
+import orjson
 from drf_spectacular.utils import inline_serializer
 from rest_framework.serializers import Serializer, ValidationError
 
 from api.fields import BooleanField, DateField, EnumField, PatternField, TimestampField
 from api.timestamps import format_timestamp
-from sync.models import Record
+from sync.models import Record, RecordRow
 from sync.serializers.body import BodyStatsSerializer, BodyWeightSerializer
 from sync.serializers.exercise import ExerciseSerializer
 from sync.serializers.fields import IdField
@@ -79,12 +80,12 @@ def parse_record(wire_record: object) -> Record:
     )
 
 
-def serialize_record(record: Record) -> dict[str, Any]:
-    """Returns the wire record. `data` was validated on upload, so it passes through as stored."""
+def serialize_record(row: RecordRow) -> dict[str, Any]:
+    """Returns the wire record for orjson. `data` was validated on upload and passes through."""
     return {
-        "type": record.type,
-        "id": record.record_id,
-        "updatedAt": format_timestamp(record.updated_at),
-        "deleted": record.deleted,
-        "data": record.data,
+        "type": row["type"],
+        "id": row["record_id"],
+        "updatedAt": format_timestamp(row["updated_at"]),
+        "deleted": row["deleted"],
+        "data": orjson.Fragment(row["data_json"] or "null"),
     }

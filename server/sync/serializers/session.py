@@ -1,9 +1,6 @@
-from typing import Any
-
-from rest_framework.serializers import Serializer
-
 from api.fields import ArrayField, BooleanField, DateField, EnumField, TimestampField
 from sync.serializers import entry
+from sync.serializers.base import DataSerializer
 from sync.serializers.fields import (
     IdField,
     NoteField,
@@ -27,7 +24,7 @@ class SessionEntrySerializer(entry.BaseEntrySerializer):
     )
 
 
-class FinishedSessionSerializer(Serializer[Any]):
+class FinishedSessionSerializer(DataSerializer):
     id = IdField()
     workoutId = IdField()
     workoutName = WorkoutNameField()

@@ -153,13 +153,17 @@ def test_a_download_is_compressed(premium_client):
     assert response.headers["Content-Encoding"] == "gzip"
 
 
-def test_the_query_count_does_not_grow_with_the_batch(premium_client):
-    def count_sync_queries(records):
-        with CaptureQueriesContext(connection) as queries:
-            put_records(premium_client, *records)
-            get_page(premium_client)
-        return len(queries)
+@pytest.mark.parametrize("batch_size", [1, 200])
+def test_an_upload_runs_six_queries(premium_client, batch_size):
+    with CaptureQueriesContext(connection) as queries:
+        put_records(premium_client, *build_workouts(range(batch_size)))
 
-    single_record_count = count_sync_queries([build_workout()])
+    assert len([query for query in queries if "SAVEPOINT" not in query["sql"]]) == 6
 
-    assert count_sync_queries(build_workouts(range(200))) == single_record_count > 0
+
+@pytest.mark.parametrize("page_size", [1, 200])
+def test_a_download_runs_three_queries(premium_client, page_size, django_assert_num_queries):
+    put_records(premium_client, *build_workouts(range(page_size)))
+
+    with django_assert_num_queries(3):
+        get_page(premium_client)
