@@ -64,7 +64,7 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
-          pathGroups: [{ pattern: '@{,test}/**', group: 'internal' }],
+          pathGroups: [{ pattern: '@{,dev,test}/**', group: 'internal' }],
           pathGroupsExcludedImportTypes: [],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },

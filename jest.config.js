@@ -16,7 +16,12 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/scripts'],
     testMatch: ['**/*.test.ts?(x)'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // The build that Metro uses. The worklets of the CommonJS build capture all of react-native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^@(test|dev)/(.*)$': '<rootDir>/$1/$2',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${esmPackages.join('|')})`,

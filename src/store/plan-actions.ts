@@ -92,10 +92,15 @@ export function changePlanWithUndo(
   const previousWeek = getWeek(stores);
   changePlan();
   stores.messages.showToast(toastText, () => {
+    const changedWeek = getWeek(stores);
     for (const workout of previousWorkouts) {
       if (!stores.workouts.find(workout.id)) stores.workouts.save(workout.id, workout, EPOCH_MS);
     }
     previousWeek.forEach((workout, weekday) => assignDay(stores, weekday, workout?.id ?? null));
+    removeDisplacedSplitWorkouts(
+      stores,
+      changedWeek.filter((workout) => workout && !previousWorkouts.includes(workout)),
+    );
   });
 }
 

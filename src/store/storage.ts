@@ -4,6 +4,11 @@ import { createStore, type StoreApi } from 'zustand';
 
 const WRITE_RETRY_DELAY_MS = 2000;
 
+export type StorageBackend = Pick<
+  typeof AsyncStorage,
+  'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'
+>;
+
 interface StorageStatus {
   hasWriteError: boolean;
   unreadableKeys: string[];
@@ -27,7 +32,7 @@ export function waitForTimeout(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
-export function createStorage(): Storage {
+export function createStorage(backend: StorageBackend = AsyncStorage): Storage {
   const status = createStore<StorageStatus>(() => ({ hasWriteError: false, unreadableKeys: [] }));
   let lastWrite = Promise.resolve();
 
@@ -50,10 +55,10 @@ export function createStorage(): Storage {
 
   return {
     status,
-    getKeys: () => AsyncStorage.getAllKeys(),
+    getKeys: () => backend.getAllKeys(),
     async read(keys, schema) {
       if (keys.length === 0) return [];
-      const pairs = await AsyncStorage.multiGet(keys);
+      const pairs = await backend.multiGet(keys);
       return pairs.flatMap(([key, json]) => {
         try {
           return json === null ? [] : [schema.parse(JSON.parse(json))];
@@ -68,10 +73,10 @@ export function createStorage(): Storage {
         key,
         JSON.stringify(value),
       ]);
-      if (pairs.length > 0) enqueueWrite(() => AsyncStorage.multiSet(pairs));
+      if (pairs.length > 0) enqueueWrite(() => backend.multiSet(pairs));
     },
     remove(keys) {
-      if (keys.length > 0) enqueueWrite(() => AsyncStorage.multiRemove(keys));
+      if (keys.length > 0) enqueueWrite(() => backend.multiRemove(keys));
     },
     waitForWrites: () => lastWrite,
   };

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { ApiError } from '@/api/client';
 import { MS_PER_MINUTE } from '@/domain/dates';
@@ -12,7 +13,6 @@ import { mapCollections } from '@/store/collections';
 import { useAccount } from '@/store/selectors';
 import { useStores } from '@/store/stores-context';
 import { usePremium } from '@/store/use-premium';
-import { useStore } from 'zustand';
 
 import { refreshAccount } from './account';
 import { subscribeLiveUpdates } from './live-updates';

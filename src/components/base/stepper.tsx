@@ -5,9 +5,9 @@ import { spacing } from '@/constants/theme';
 import { type NumberRange, stepNumber } from '@/domain/number-input';
 import { playHaptic } from '@/services/haptics';
 
-import { Row } from '../layout/row';
 import { IconButton } from './icon-button';
 import { Text } from './text';
+import { Row } from '../layout/row';
 
 interface StepperProps {
   /** What is being changed, for screen readers: "default rest". */

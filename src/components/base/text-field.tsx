@@ -3,8 +3,8 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, MAX_FONT_SCALE, radii, spacing, typography } from '@/constants/theme';
 
-import { SectionLabel } from '../layout/section-label';
 import { ErrorText } from './error-text';
+import { SectionLabel } from '../layout/section-label';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;

@@ -10,6 +10,7 @@ import { saveCustomExercise } from '@/store/plan-actions';
 import { useCustomExercises } from '@/store/selectors';
 import { useStores } from '@/store/stores-context';
 
+import { MuscleFields } from './muscle-fields';
 import { Button } from '../base/button';
 import { ChipGroup } from '../base/chip-group';
 import { ErrorText } from '../base/error-text';
@@ -22,7 +23,6 @@ import { SectionLabel } from '../layout/section-label';
 import { SwitchRow } from '../layout/switch-row';
 import { DiscardChangesSheet } from '../sheets/discard-changes-sheet';
 import { Overlay } from '../sheets/overlay';
-import { MuscleFields } from './muscle-fields';
 
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getBundledExercises } from '@/catalog/bundled-exercises';
@@ -11,6 +11,8 @@ import { getRecentExerciseIds } from '@/domain/history/exercise-history';
 import { describeExercise } from '@/domain/text/exercise-text';
 import { useCustomExercises, useHistory } from '@/store/selectors';
 
+import { ExerciseFilters } from './exercise-filters';
+import { ExerciseThumbnail } from './exercise-thumbnail';
 import { Icon } from '../base/icon';
 import { IconButton } from '../base/icon-button';
 import { PillButton } from '../base/pill-button';
@@ -20,8 +22,6 @@ import { CardSegment } from '../layout/card';
 import { EmptyState } from '../layout/empty-state';
 import { ListRow, type ListRowProps } from '../layout/list-row';
 import { LIST_CONTENT_PROPS } from '../layout/screen';
-import { ExerciseFilters } from './exercise-filters';
-import { ExerciseThumbnail } from './exercise-thumbnail';
 
 interface ExerciseListProps {
   /** Left out of the list, which starts with the other exercises for its main muscle. */
@@ -43,7 +43,6 @@ export function ExerciseList({
   const [queryText, setQueryText] = useState('');
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const query = useDeferredValue(queryText.trim());
-  const listRef = useRef<FlashListRef<Exercise>>(null);
 
   const searchExercises = useMemo(
     () => createExerciseSearch([...customExercises, ...getBundledExercises()]),
@@ -60,10 +59,6 @@ export function ExerciseList({
     () => filterExercises(matches, filter, recentIds),
     [filter, matches, recentIds],
   );
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filter]);
 
   const emptyState =
     matches.length > 0 ? (
@@ -106,7 +101,8 @@ export function ExerciseList({
       </View>
       <ExerciseFilters filter={filter} onChange={setFilter} />
       <FlashList
-        ref={listRef}
+        // Other results are another list, which starts at its top.
+        key={JSON.stringify([query, filter])}
         data={exercises}
         keyExtractor={(exercise) => exercise.id}
         keyboardDismissMode="on-drag"
@@ -125,6 +121,7 @@ export function ExerciseList({
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === exercises.length - 1}>
             <ListRow
+              testID="exercise-row"
               thumbnail={<ExerciseThumbnail exerciseId={item.id} />}
               title={item.name}
               subtitle={describeExercise(item)}

@@ -9,6 +9,8 @@ import { createId } from '@/services/create-id';
 import { playHaptic } from '@/services/haptics';
 import { useBodyStats, useExercise, useHistory } from '@/store/selectors';
 
+import { ExerciseForm } from './exercise-form';
+import { ExerciseList } from './exercise-list';
 import { Button } from '../base/button';
 import { Icon } from '../base/icon';
 import { IconButton } from '../base/icon-button';
@@ -17,8 +19,6 @@ import { CloseButton, Header } from '../layout/header';
 import type { ListRowProps } from '../layout/list-row';
 import { Footer, Screen } from '../layout/screen';
 import { Overlay } from '../sheets/overlay';
-import { ExerciseForm } from './exercise-form';
-import { ExerciseList } from './exercise-list';
 
 interface PickerProps {
   title: string;

@@ -6,8 +6,8 @@ import { FORM_MEDIA } from '@/catalog/form-media.generated';
 import { colors, radii, sizes } from '@/constants/theme';
 import { useExercise } from '@/store/selectors';
 
-import { Icon } from '../base/icon';
 import { MuscleMap } from './muscle-map';
+import { Icon } from '../base/icon';
 
 export const ExerciseThumbnail = memo(function ExerciseThumbnail({
   exerciseId,

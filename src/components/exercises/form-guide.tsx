@@ -7,10 +7,10 @@ import { colors, spacing } from '@/constants/theme';
 import type { Exercise } from '@/domain/exercise';
 import { formatMuscles } from '@/domain/text/exercise-text';
 
+import { MuscleMap } from './muscle-map';
 import { Caption, Text } from '../base/text';
 import { Card, ListCard } from '../layout/card';
 import { Fill, Row } from '../layout/row';
-import { MuscleMap } from './muscle-map';
 
 interface FormGuideProps {
   exercise: Exercise;

@@ -6,13 +6,13 @@ import { type Exercise, MUSCLES } from '@/domain/exercise';
 import { toggleItem } from '@/domain/lists';
 import { formatMuscles } from '@/domain/text/exercise-text';
 
+import { MuscleMap } from './muscle-map';
 import { ChipGroup } from '../base/chip-group';
 import { Card, Divider } from '../layout/card';
 import { ListRow } from '../layout/list-row';
 import { Fill } from '../layout/row';
 import { ScrollContent } from '../layout/screen';
 import { Sheet, SheetHeader } from '../sheets/sheet';
-import { MuscleMap } from './muscle-map';
 
 type Muscles = Pick<Exercise, 'primaryMuscles' | 'secondaryMuscles'>;
 

@@ -7,12 +7,12 @@ import type { ExerciseSnapshot } from '@/domain/exercise';
 import type { SetLabel } from '@/domain/text/set-labels';
 import { useBodyStats } from '@/store/selectors';
 
-import { Text } from '../base/text';
-import { Card } from '../layout/card';
-import { Row } from '../layout/row';
 import { ColumnHeader, SetCellHeaders, SetCells } from './set-cells';
 import { SET_HEADER_HEIGHT, SET_ROW_HEIGHT } from './set-scroll-view';
 import type { SetEditor } from './use-set-editor';
+import { Text } from '../base/text';
+import { Card } from '../layout/card';
+import { Row } from '../layout/row';
 
 interface EditableSetTableProps {
   exercise: ExerciseSnapshot;

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { type NumberRange, parseNumber } from '@/domain/number-input';
 
+import { createKeypadInput, Keypad } from './keypad';
 import { ErrorText } from '../base/error-text';
 import { LargeValue } from '../base/large-value';
 import { Caption } from '../base/text';
 import { Footer } from '../layout/screen';
 import { Sheet, SheetHeader } from '../sheets/sheet';
-import { createKeypadInput, Keypad } from './keypad';
 
 interface NumberSheetProps {
   title: string;

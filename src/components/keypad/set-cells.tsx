@@ -8,9 +8,9 @@ import type { ExerciseSnapshot } from '@/domain/exercise';
 import { getQuantity, getQuantityField } from '@/domain/set-values';
 import { convertFromKg } from '@/domain/weights/units';
 
+import type { SetEditor } from './use-set-editor';
 import { Text } from '../base/text';
 import { Touchable } from '../base/touchable';
-import type { SetEditor } from './use-set-editor';
 
 const APPEARANCES = {
   pending: { color: 'text', background: 'surfaceRaised' },

@@ -10,6 +10,8 @@ import { joinClauses } from '@/domain/text/quantities';
 import { formatLoadHint } from '@/domain/text/set-text';
 import { useBodyStats } from '@/store/selectors';
 
+import { Keypad } from './keypad';
+import type { SetEdit, SetEditor } from './use-set-editor';
 import { Entrance } from '../base/entrance';
 import { ErrorText } from '../base/error-text';
 import { LargeValue } from '../base/large-value';
@@ -18,8 +20,6 @@ import { Fill, Row } from '../layout/row';
 import { useScreenInsets } from '../layout/screen-metrics';
 import { LoadedBar } from '../plates/barbell-diagram';
 import { useBackButton } from '../sheets/use-back-button';
-import { Keypad } from './keypad';
-import type { SetEdit, SetEditor } from './use-set-editor';
 
 const FIELD_KEY_LABELS = { weight: 'Load', reps: 'Reps', holdSeconds: 'Time' };
 

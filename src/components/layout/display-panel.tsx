@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-nat
 
 import { colors, radii, spacing } from '@/constants/theme';
 
-import { Text } from '../base/text';
 import { Row } from './row';
+import { Text } from '../base/text';
 
 const TITLE_FONT_SIZES = [52, 40, 32, 26];
 const MIN_TITLE_FONT_SIZE = 22;

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { FORM_MEDIA } from '@/catalog/form-media.generated';
 import { colors, radii, spacing } from '@/constants/theme';
 
+import { useIsShortScreen } from './screen-metrics';
 import { Icon, type IconName } from '../base/icon';
 import { Text } from '../base/text';
-import { useIsShortScreen } from './screen-metrics';
 
 interface EmptyStateProps {
   title: string;

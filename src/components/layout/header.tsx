@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 
+import { Row } from './row';
 import { IconButton } from '../base/icon-button';
 import { Text } from '../base/text';
-import { Row } from './row';
 
 /** A screen that was opened by a link has nothing to go back to, and goes to Today. */
 export function navigateBack(): void {
@@ -35,7 +35,13 @@ export function Header({ title, subtitle, leading, trailing }: HeaderProps): Rea
       </View>
       <View style={styles.center}>
         {title && (
-          <Text role="heading" variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          <Text
+            role="heading"
+            variant="bodyStrong"
+            isCentered
+            numberOfLines={subtitle ? 1 : 2}
+            style={styles.title}
+          >
             {title}
           </Text>
         )}

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, spacing } from '@/constants/theme';
 
+import { Fill } from './row';
 import { Icon, type IconName } from '../base/icon';
 import { Caption, Text } from '../base/text';
 import { Touchable, type TouchableProps } from '../base/touchable';
-import { Fill } from './row';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: ReactNode;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../base/button';
-import type { IconName } from '../base/icon';
 import { EmptyState } from './empty-state';
 import { navigateBack } from './header';
 import { Footer, Screen } from './screen';
+import { Button } from '../base/button';
+import type { IconName } from '../base/icon';
 
 interface MessageScreenProps {
   icon: IconName;

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
-import { Text } from '../base/text';
 import { Row } from './row';
+import { Text } from '../base/text';
 
 interface SectionLabelProps {
   text: string;

@@ -17,6 +17,8 @@ import {
 import { convertFromKg } from '@/domain/weights/units';
 import { useBodyStats } from '@/store/selectors';
 
+import { BarbellDiagram } from './barbell-diagram';
+import { PlatePicker } from './plate-picker';
 import { Button } from '../base/button';
 import { LargeValue } from '../base/large-value';
 import { PillButton } from '../base/pill-button';
@@ -30,8 +32,6 @@ import { Row } from '../layout/row';
 import { ScrollContent } from '../layout/screen';
 import { useIsShortScreen } from '../layout/screen-metrics';
 import { Sheet, SheetHeader } from '../sheets/sheet';
-import { BarbellDiagram } from './barbell-diagram';
-import { PlatePicker } from './plate-picker';
 
 const MAX_LARGE_TEXT_LENGTH = 12;
 

@@ -7,9 +7,9 @@ import { saveBodyStats } from '@/store/collections';
 import { useBodyStats } from '@/store/selectors';
 import { useStores } from '@/store/stores-context';
 
+import { getPlateAppearance } from './plate-appearance';
 import { Text } from '../base/text';
 import { Touchable } from '../base/touchable';
-import { getPlateAppearance } from './plate-appearance';
 
 /** Lets the user mark the plates that their gym has. */
 export function PlatePicker(): ReactElement {

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { formatWeight } from '@/domain/text/quantities';
 import { useBodyStats } from '@/store/selectors';
 
+import { PlateCalculator } from './plate-calculator';
 import { Button } from '../base/button';
 import { Footer, ScrollContent } from '../layout/screen';
 import { Sheet, SheetHeader } from '../sheets/sheet';
-import { PlateCalculator } from './plate-calculator';
 
 interface PlateSheetProps {
   initialKg: number;

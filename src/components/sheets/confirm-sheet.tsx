@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { Sheet } from './sheet';
 import { Button } from '../base/button';
 import { Text } from '../base/text';
 import { TextButton } from '../base/text-button';
 import { Footer, ScrollContent } from '../layout/screen';
-import { Sheet } from './sheet';
 
 interface ConfirmSheetProps {
   title: string;

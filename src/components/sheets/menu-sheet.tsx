@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { Sheet, SheetHeader } from './sheet';
 import type { IconName } from '../base/icon';
 import { RadioMark } from '../base/radio-mark';
 import { ListCard } from '../layout/card';
 import { ListRow } from '../layout/list-row';
 import { ScrollContent } from '../layout/screen';
-import { Sheet, SheetHeader } from './sheet';
 
 export interface MenuItem {
   label: string;

@@ -19,19 +19,21 @@ interface ModalLayerProps {
  */
 export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactElement {
   const id = useId();
-  const { modalLayers } = useStores();
+  const { modalLayers, messages } = useStores();
   const isCovered = useStore(modalLayers, ({ ids }) => ids.includes(id) && ids.at(-1) !== id);
   useBackButton(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
+    messages.hideToast();
     modalLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => modalLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id, modalLayers]);
+  }, [id, messages, modalLayers]);
 
   return (
     <Portal>
       <View
+        key={id}
         role="dialog"
         aria-label={label}
         aria-modal={!isCovered}

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Entrance } from '../base/entrance';
 import { ModalLayer } from './modal-layer';
+import { Entrance } from '../base/entrance';
 
 /** A full-screen step that returns a result to the screen under it, which keeps its state. */
 export function Overlay({ children, ...props }: ComponentProps<typeof ModalLayer>): ReactElement {

@@ -11,11 +11,11 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SHEET_SPRING } from '@/constants/motion';
 import { colors, radii, spacing } from '@/constants/theme';
 
+import { ModalLayer } from './modal-layer';
 import { PillButton } from '../base/pill-button';
 import { Caption, Text } from '../base/text';
 import { Fill, Row } from '../layout/row';
 import { useScreenInsets } from '../layout/screen-metrics';
-import { ModalLayer } from './modal-layer';
 
 const HANDLE_HEIGHT = 25;
 
@@ -50,6 +50,8 @@ export function Sheet({ label, height, onClose, children }: SheetProps): ReactEl
       <BottomSheet
         accessible={false}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         // The content has its own scrolling and dragging.
         enableContentPanningGesture={false}
         animationConfigs={SHEET_SPRING}
@@ -59,7 +61,9 @@ export function Sheet({ label, height, onClose, children }: SheetProps): ReactEl
         onClose={onClose}
       >
         <BottomSheetView>
-          <View style={{ height, maxHeight, paddingBottom }}>{children}</View>
+          <View testID="sheet" style={{ height, maxHeight, paddingBottom }}>
+            {children}
+          </View>
         </BottomSheetView>
       </BottomSheet>
     </ModalLayer>

@@ -4,6 +4,7 @@ import type { Schedule } from '@/domain/logging/steps';
 import { type FitInput, fitSchedule, shouldOfferFit } from '@/domain/pacing/fit';
 import { listFitChanges } from '@/domain/pacing/fit-changes';
 
+import { TargetPanel } from './target-panel';
 import { ValueBadge } from '../base/badge';
 import { Button } from '../base/button';
 import { Caption } from '../base/text';
@@ -12,7 +13,6 @@ import { ListCard } from '../layout/card';
 import { ListRow } from '../layout/list-row';
 import { Footer, ScrollContent } from '../layout/screen';
 import { Sheet, SheetHeader } from '../sheets/sheet';
-import { TargetPanel } from './target-panel';
 
 interface FitSheetProps {
   input: FitInput;

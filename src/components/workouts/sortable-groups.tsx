@@ -8,9 +8,9 @@ import type { BaseEntry } from '@/domain/entry';
 import { getGroups } from '@/domain/groups';
 import { playHaptic } from '@/services/haptics';
 
+import { EntryGroup } from './entry-group';
 import { Icon } from '../base/icon';
 import { Card, Divider } from '../layout/card';
-import { EntryGroup } from './entry-group';
 
 const DRAG_ACTIVATION_DELAY_MS = 60;
 

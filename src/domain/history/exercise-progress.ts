@@ -2,9 +2,9 @@ import type { WeightUnit } from '../body';
 import type { Exercise } from '../exercise';
 import type { FinishedSession, LoggedSet } from '../session';
 import { getQuantity } from '../set-values';
-import { convertFromKg } from '../weights/units';
 import { getCompletedWorkingSets, getPerformedEntries, type History } from './exercise-history';
 import { compareSets, estimateOneRepMax } from './personal-records';
+import { convertFromKg } from '../weights/units';
 
 export type ProgressMetric = 'estimatedMax' | 'assistance' | 'reps' | 'holdSeconds';
 

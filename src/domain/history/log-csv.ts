@@ -1,9 +1,9 @@
 import { unparse } from 'papaparse';
 
 import type { WeightUnit } from '../body';
-import { convertFromKg } from '../weights/units';
 import type { History } from './exercise-history';
 import { getSessionTotals } from './session-totals';
+import { convertFromKg } from '../weights/units';
 
 /** Excel reads a CSV file as UTF-8 only if it starts with a byte order mark. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -3,9 +3,9 @@ import type { SetValues } from '../entry';
 import type { ExerciseSnapshot } from '../exercise';
 import type { LoggedSet, Session, SessionEntry } from '../session';
 import { getQuantity } from '../set-values';
+import { getCompletedWorkingSets, type History } from './exercise-history';
 import { getResistance } from '../weights/derived-weights';
 import { roundToHundredths } from '../weights/units';
-import { getCompletedWorkingSets, type History } from './exercise-history';
 
 const METRICS = ['resistance', 'estimatedMax', 'quantity'] as const;
 

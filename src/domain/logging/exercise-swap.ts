@@ -3,12 +3,12 @@ import { createExerciseSnapshot } from '../exercise';
 import type { CreateId } from '../fields';
 import { findGroup } from '../groups';
 import { assertWithinLimit } from '../limit-error';
+import { createPendingSet, updateWarmupWeights } from './session-start';
+import { isEntryBegun, isSetPending } from './steps';
 import { convertSetValues, type Replacement } from '../planning/prefill';
 import { type CurrentSession, type LoggedSet, MAX_SESSION_ENTRY_COUNT } from '../session';
 import { canHaveWarmup } from '../weights/derived-weights';
 import type { GymSetup } from '../weights/plates';
-import { createPendingSet, updateWarmupWeights } from './session-start';
-import { isEntryBegun, isSetPending } from './steps';
 
 function convertSets(sets: LoggedSet[], replacement: Replacement, gym: GymSetup): LoggedSet[] {
   const keepsWarmups = canHaveWarmup(replacement.exercise, replacement.prefill.weight);

@@ -3,11 +3,11 @@ import type { CreateId } from '../fields';
 import { assertWithinLimit } from '../limit-error';
 import type { CurrentSession, LoggedSet, SessionEntry } from '../session';
 import { applySetChange, type SetChange } from '../set-values';
+import { createPendingSet, updateWarmupWeights } from './session-start';
+import { getSetChains, getWorkingSets } from './steps';
 import { getDropKg } from '../weights/derived-weights';
 import type { GymSetup } from '../weights/plates';
 import { isSameWeight } from '../weights/units';
-import { createPendingSet, updateWarmupWeights } from './session-start';
-import { getSetChains, getWorkingSets } from './steps';
 
 /** Returns the sets that an edit changes: a working weight carries to later sets at that weight. */
 export function getEditedSets(

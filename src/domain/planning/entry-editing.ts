@@ -64,18 +64,29 @@ export function toggleDropSet(entry: WorkoutEntry, setId: string, gym: GymSetup)
   return { ...entry, sets };
 }
 
-/** Replaces the exercise. The sets keep their number, reps and drop flags, and take its weight. */
-export function replaceExercise(
-  entry: WorkoutEntry,
-  replacement: Replacement,
-  gym: GymSetup,
-): WorkoutEntry {
+function convertSets(entry: WorkoutEntry, replacement: Replacement, gym: GymSetup): PlannedSet[] {
   const sets: PlannedSet[] = [];
   for (const set of entry.sets) {
     const values = convertSetValues(set, replacement, set.isDrop ? sets.at(-1) : undefined, gym);
     sets.push({ id: set.id, isDrop: set.isDrop, ...values });
   }
+  return sets;
+}
+
+/**
+ * Replaces the exercise and keeps the sets. If it is loaded in another way, such as dumbbells for a
+ * barbell, the old weights mean nothing for it, so the sets take its own.
+ */
+export function replaceExercise(
+  entry: WorkoutEntry,
+  replacement: Replacement,
+  gym: GymSetup,
+): WorkoutEntry {
   const { exercise } = replacement;
+  const isLoadedAlike = (['equipment', 'isTimed', 'usesAssistance'] as const).every(
+    (trait) => exercise[trait] === entry.exercise[trait],
+  );
+  const sets = isLoadedAlike ? entry.sets : convertSets(entry, replacement, gym);
   return { ...entry, exerciseId: exercise.id, exercise: createExerciseSnapshot(exercise), sets };
 }
 

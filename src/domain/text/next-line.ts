@@ -8,11 +8,11 @@ import {
 } from '../logging/steps';
 import type { Session, SessionEntry } from '../session';
 import { getQuantity } from '../set-values';
-import { calculateBarLoad, type GymSetup } from '../weights/plates';
-import { isSameWeight } from '../weights/units';
 import { capitalizeText, formatCount, joinClauses } from './quantities';
 import { getLoggedSetLabel } from './set-labels';
 import { formatLoad, formatLoadHint, formatSet, formatSetScheme } from './set-text';
+import { calculateBarLoad, type GymSetup } from '../weights/plates';
+import { isSameWeight } from '../weights/units';
 
 export interface NextLine {
   label: 'Next:' | 'Last exercise' | 'Nothing left';

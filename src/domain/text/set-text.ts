@@ -2,9 +2,9 @@ import type { WeightUnit } from '../body';
 import type { SetValues } from '../entry';
 import type { ExerciseSnapshot } from '../exercise';
 import { getQuantity } from '../set-values';
+import { formatCount } from './quantities';
 import { calculateBarLoad, type GymSetup } from '../weights/plates';
 import { convertFromKg } from '../weights/units';
-import { formatCount } from './quantities';
 
 /** From this many equal plates on, "25 + 25 + 25" is written "3 × 25". */
 const MIN_GROUPED_PLATE_COUNT = 3;

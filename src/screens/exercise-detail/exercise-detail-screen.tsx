@@ -2,9 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { PillButton } from '@/components/base/pill-button';
 import { SegmentedControl } from '@/components/base/segmented-control';
 import { Caption, Text } from '@/components/base/text';
+import { ExerciseForm } from '@/components/exercises/exercise-form';
 import { FormFrames, FormSteps, MuscleCard } from '@/components/exercises/form-guide';
+import { EmptyState } from '@/components/layout/empty-state';
 import { Header } from '@/components/layout/header';
 import { MessageScreen } from '@/components/layout/message-screen';
 import { Footer, Screen, ScrollContent } from '@/components/layout/screen';
@@ -24,6 +27,22 @@ const TABS = [
   { value: 'plates', label: 'Plates' },
   { value: 'progress', label: 'Progress' },
 ];
+
+function FormTab({ exercise }: { exercise: Exercise }): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <MuscleCard exercise={exercise} />
+      <FormSteps exercise={exercise} />
+      {exercise.formSteps.length === 0 && (
+        <EmptyState icon="list" title="No form steps" message="Write down your own setup and cues.">
+          <PillButton label="Add steps" onPress={() => setIsEditing(true)} />
+        </EmptyState>
+      )}
+      {isEditing && <ExerciseForm initialValues={exercise} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}
 
 function PlatesTab({ exercise }: { exercise: Exercise }): ReactElement {
   const { prefill } = createReplacement(exercise, useHistory(), useBodyStats());
@@ -68,8 +87,7 @@ export function ExerciseDetailScreen(): ReactElement {
           </Caption>
         </View>
         <SegmentedControl label="Section" options={TABS} value={tab} onChange={setTab} />
-        {tab === 'form' && <MuscleCard exercise={exercise} />}
-        {tab === 'form' && <FormSteps exercise={exercise} />}
+        {tab === 'form' && <FormTab exercise={exercise} />}
         {tab === 'plates' && <PlatesTab exercise={exercise} />}
         {tab === 'progress' && <ProgressTab exercise={exercise} />}
       </ScrollContent>

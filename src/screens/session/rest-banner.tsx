@@ -27,14 +27,14 @@ function CountdownDigits({ seconds }: { seconds: number }): ReactElement {
       aria-label={`Rest, ${formatCount(seconds, 'second')} left`}
       gap={2}
     >
-      <Text variant="displayHeading" color="accent">
+      <Text variant="displayLarge" color="accent">
         {minutesText}
       </Text>
       <View style={styles.colon}>
         <View style={styles.colonDot} />
         <View style={styles.colonDot} />
       </View>
-      <Text variant="displayHeading" color="accent">
+      <Text variant="displayLarge" color="accent">
         {secondsText}
       </Text>
     </Row>
@@ -66,7 +66,7 @@ export function RestBanner({ rest }: { rest: Countdown }): ReactElement {
       ) : (
         <Row isSpread>
           <Entrance animation="zoom">
-            <Text variant="displayHeading" color="accent">
+            <Text variant="displayLarge" color="accent">
               Go
             </Text>
           </Entrance>
@@ -79,8 +79,8 @@ export function RestBanner({ rest }: { rest: Countdown }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.sm, paddingVertical: spacing.md },
-  compactPanel: { paddingVertical: 6 },
-  colon: { gap: 8, marginLeft: 1, marginRight: 5 },
-  colonDot: { width: 4, height: 4, backgroundColor: colors.accent },
+  panel: { gap: 2, paddingTop: 6, paddingBottom: spacing.md },
+  compactPanel: { paddingTop: 0, paddingBottom: 0 },
+  colon: { gap: 10, marginLeft: 1, marginRight: 6 },
+  colonDot: { width: 5, height: 5, backgroundColor: colors.accent },
 });

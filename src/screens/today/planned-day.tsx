@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AdBanner } from '@/components/ad-banner';
 import { Button } from '@/components/base/button';
 import { Text } from '@/components/base/text';
-import { TextButton } from '@/components/base/text-button';
+import { Touchable } from '@/components/base/touchable';
 import { ListCard } from '@/components/layout/card';
 import { DisplayLabel, DisplayPanel, DisplayTitle } from '@/components/layout/display-panel';
 import { EmptyState } from '@/components/layout/empty-state';
@@ -36,20 +36,22 @@ export function PlannedDay({ workout, isToday }: PlannedDayProps): ReactElement 
   return (
     <>
       <ScrollContent>
-        <DisplayPanel>
-          <Row isSpread>
-            <DisplayTitle text={workout.name} reservedWidth={TOTALS_WIDTH} />
-            {setCount > 0 && (
-              <View style={styles.totals}>
-                <Text
-                  variant="displayMedium"
-                  color="accent"
-                >{`${estimateWorkoutMinutes(workout, multiplier)} min`}</Text>
-                <DisplayLabel>{formatCount(setCount, 'set')}</DisplayLabel>
-              </View>
-            )}
-          </Row>
-        </DisplayPanel>
+        <Touchable accessibilityHint="Edits this workout" onPress={openEditor}>
+          <DisplayPanel>
+            <Row isSpread>
+              <DisplayTitle text={workout.name} reservedWidth={TOTALS_WIDTH} />
+              {setCount > 0 && (
+                <View style={styles.totals}>
+                  <Text
+                    variant="displayMedium"
+                    color="accent"
+                  >{`${estimateWorkoutMinutes(workout, multiplier)} min`}</Text>
+                  <DisplayLabel>{formatCount(setCount, 'set')}</DisplayLabel>
+                </View>
+              )}
+            </Row>
+          </DisplayPanel>
+        </Touchable>
         {setCount === 0 && (
           <EmptyState title="No exercises yet" message="Add one and you can start." />
         )}
@@ -71,9 +73,6 @@ export function PlannedDay({ workout, isToday }: PlannedDayProps): ReactElement 
           </ListCard>
         )}
         <AdBanner />
-        {setCount > 0 && (
-          <TextButton label="Edit workout" isSmall style={styles.editButton} onPress={openEditor} />
-        )}
       </ScrollContent>
       <Footer isTab>
         {setCount > 0 ? (
@@ -93,5 +92,4 @@ export function PlannedDay({ workout, isToday }: PlannedDayProps): ReactElement 
 
 const styles = StyleSheet.create({
   totals: { alignItems: 'flex-end' },
-  editButton: { marginVertical: -12 },
 });

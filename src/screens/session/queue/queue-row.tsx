@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@/components/base/pill-button';
 import { Touchable } from '@/components/base/touchable';
@@ -46,7 +46,7 @@ function QueueActions({
   }
 
   return (
-    <Row gap={0} style={styles.actions}>
+    <View style={styles.actions}>
       {items.map(({ action, label, onPress }, index) => (
         <PillButton
           key={action}
@@ -62,7 +62,7 @@ function QueueActions({
       {isEntryBegun(entry) && (
         <PillButton label="Edit sets" isSmall onPress={() => returnToSession(entry.id)} />
       )}
-    </Row>
+    </View>
   );
 }
 
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
   summary: { flex: 1, minHeight: 62, gap: spacing.sm, paddingLeft: spacing.md },
   draggableSummary: { paddingRight: 0 },
   actions: {
+    flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
     marginTop: -spacing.xs,

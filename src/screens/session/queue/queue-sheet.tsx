@@ -3,16 +3,16 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@/components/base/button';
 import { TextButton } from '@/components/base/text-button';
+import { ListCard } from '@/components/layout/card';
 import { SCROLL_CONTENT_PROPS } from '@/components/layout/screen';
+import { SectionLabel } from '@/components/layout/section-label';
 import { Sheet, SheetHeader } from '@/components/sheets/sheet';
+import { EntryGroup } from '@/components/workouts/entry-group';
 import { SortableGroups } from '@/components/workouts/sortable-groups';
 import { getGroups } from '@/domain/groups';
 import { moveGroupToIndex } from '@/domain/logging/queue-editing';
 import { getFocusedStep, getNextExerciseStep, hasPendingSet } from '@/domain/logging/steps';
 import type { CurrentSession, SessionEntry } from '@/domain/session';
-import { ListCard } from '@/components/layout/card';
-import { SectionLabel } from '@/components/layout/section-label';
-import { EntryGroup } from '@/components/workouts/entry-group';
 
 import type { OpenSheet } from '../session-sheet';
 import { useSessionActions } from '../use-session-actions';

@@ -1,0 +1,69 @@
+import { buildFinishedSession, buildWorkout } from '@test/builders';
+import { createPhone, launchPhone, relaunchPhone } from '@test/phone';
+
+import { loadStores } from './load-stores';
+
+async function launchWithCorruptRecord(json = '{"id":') {
+  const phone = await launchPhone();
+  phone.workouts.save('push', buildWorkout());
+  phone.backend.values.set('workout/corrupt', json);
+  return relaunchPhone(phone);
+}
+
+it.each(['{"id":', '{"id":"corrupt"}'])(
+  'loads the other records beside the corrupt %p',
+  async (json) => {
+    expect((await launchWithCorruptRecord(json)).workouts.getState().items).toEqual([
+      buildWorkout(),
+    ]);
+  },
+);
+
+it('leaves a corrupt record untouched', async () => {
+  const phone = await relaunchPhone(await launchWithCorruptRecord());
+
+  expect(phone.backend.values.get('workout/corrupt')).toBe('{"id":');
+});
+
+it('reports a corrupt record at one launch only', async () => {
+  const phone = await launchWithCorruptRecord();
+
+  expect(phone.messages.getState().notices).toEqual([
+    expect.stringContaining("1 saved item couldn't be read"),
+  ]);
+  expect((await relaunchPhone(phone)).messages.getState().notices).toEqual([]);
+});
+
+it('refuses a newer storage format without writing to it', async () => {
+  const phone = await launchPhone({ values: new Map([['formatVersion', '2']]) });
+  await phone.storage.waitForWrites();
+
+  expect([phone.loadStatus.getState(), phone.backend.writtenLength]).toEqual(['newerFormat', 0]);
+});
+
+it('reports storage that cannot be read', async () => {
+  const phone = createPhone();
+  jest.spyOn(phone.backend, 'getAllKeys').mockRejectedValue(new Error('I/O error'));
+
+  await loadStores(phone);
+
+  expect(phone.loadStatus.getState()).toBe('failed');
+});
+
+it('has the newest sessions for the first frame, and the older ones afterwards', async () => {
+  const sessions = Array.from({ length: 50 }, (_, daysAgo) =>
+    buildFinishedSession(undefined, { daysAgo }),
+  );
+  const firstPhone = await launchPhone();
+  sessions.forEach((session) => firstPhone.sessions.save(session.id, session));
+  await firstPhone.storage.waitForWrites();
+  const phone = createPhone({ values: firstPhone.backend.values });
+  const sessionsByStatus: Record<string, unknown> = {};
+  phone.loadStatus.subscribe(
+    (status) => (sessionsByStatus[status] = phone.sessions.getState().items),
+  );
+
+  await loadStores(phone);
+
+  expect(sessionsByStatus).toEqual({ partial: sessions.slice(0, 15), complete: sessions });
+});
