@@ -3,7 +3,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
-import { parseISO } from 'date-fns/parseISO';
 
 /** `YYYY-MM-DD` in the phone's time zone. Local dates compare correctly as strings. */
 export type LocalDate = string;
@@ -16,6 +15,11 @@ export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 const REFERENCE_MONDAY: LocalDate = '2024-01-01';
 
+/** With a time but no offset, `Date` parses local time. A bare date would be parsed as UTC. */
+function parseLocalDate(date: LocalDate): Date {
+  return new Date(`${date}T12:00:00`);
+}
+
 export function getLocalDate(timeMs: number): LocalDate {
   return formatISO(timeMs, { representation: 'date' });
 }
@@ -25,15 +29,15 @@ export function formatTimestamp(timeMs: number): string {
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
-  return getLocalDate(addDays(parseISO(date), dayCount).getTime());
+  return getLocalDate(addDays(parseLocalDate(date), dayCount).getTime());
 }
 
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  return differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate));
 }
 
 export function getWeekday(date: LocalDate): number {
-  return getISODay(parseISO(date)) - 1;
+  return getISODay(parseLocalDate(date)) - 1;
 }
 
 export function getWeekStart(date: LocalDate): LocalDate {
@@ -47,7 +51,7 @@ export function getWindowStart(today: LocalDate, dayCount: number): LocalDate {
 
 /** Formats `date` with a date-fns `pattern`. */
 export function formatLocalDate(date: LocalDate, pattern: string): string {
-  return format(parseISO(date), pattern);
+  return format(parseLocalDate(date), pattern);
 }
 
 /** Returns "Today" or "Mon 11 Jan", with the year if it is not that of `today`. */

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { findBundledExercise } from '@/catalog/bundled-exercises';
@@ -18,6 +18,8 @@ import type { Workout } from '@/domain/workout';
 import { getBodyStats } from './collections';
 import type { Account } from './device-state';
 import { useStores } from './stores-context';
+
+const EMPTY_HISTORY: History = [];
 
 export function useIsOnboarded(): boolean {
   const { bodyStats, storage } = useStores();
@@ -60,16 +62,23 @@ export function useDurationMultiplier(): number {
   return useMemo(() => getDurationMultiplier(history), [history]);
 }
 
-/** Returns none until the whole log is loaded, since an older session could beat any of them. */
-export function usePersonalRecords(session: Session): PersonalRecord[] {
+/**
+ * The history for finding personal records. It is empty until the whole log is loaded, since an
+ * older session could beat any record, and on a screen's first frame, which should not wait for it.
+ */
+export function useRecordHistory(): History {
   const history = useHistory();
-  const isLogLoaded = useIsLogLoaded();
+  return useDeferredValue(useIsLogLoaded() ? history : EMPTY_HISTORY, EMPTY_HISTORY);
+}
+
+export function usePersonalRecords(session: Session): PersonalRecord[] {
+  const history = useRecordHistory();
   const { unit } = useBodyStats();
   const { startedAt } = session;
   const bests = useMemo(() => {
     const earlierSessions = history.filter((other) => other.startedAt < startedAt);
-    return getBests(isLogLoaded ? earlierSessions : [], unit);
-  }, [history, isLogLoaded, startedAt, unit]);
+    return getBests(earlierSessions, unit);
+  }, [history, startedAt, unit]);
   return findPersonalRecords(session, bests, unit);
 }
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +20,7 @@ import { TextField } from '../base/text-field';
 import { CardSegment } from '../layout/card';
 import { EmptyState } from '../layout/empty-state';
 import { ListRow, type ListRowProps } from '../layout/list-row';
-import { LIST_CONTENT_PROPS } from '../layout/screen';
+import { VirtualList } from '../layout/virtual-list';
 
 interface ExerciseListProps {
   /** Left out of the list, which starts with the other exercises for its main muscle. */
@@ -100,13 +99,13 @@ export function ExerciseList({
         />
       </View>
       <ExerciseFilters filter={filter} onChange={setFilter} />
-      <FlashList
+      <VirtualList
         // Other results are another list, which starts at its top.
         key={JSON.stringify([query, filter])}
         data={exercises}
         keyExtractor={(exercise) => exercise.id}
         keyboardDismissMode="on-drag"
-        {...LIST_CONTENT_PROPS}
+
         ListHeaderComponent={query ? null : header}
         ListEmptyComponent={emptyState}
         ListFooterComponent={

@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   tabFooter: { paddingBottom: spacing.md },
 });
@@ -54,13 +53,6 @@ export const SCROLL_CONTENT_PROPS = {
   contentContainerStyle: styles.content,
   keyboardShouldPersistTaps: 'handled',
 } satisfies ScrollViewProps;
-
-/** The same for a FlashList, which by default would scroll past a row added at the top. */
-export const LIST_CONTENT_PROPS = {
-  ...SCROLL_CONTENT_PROPS,
-  contentContainerStyle: styles.list,
-  maintainVisibleContentPosition: { disabled: true },
-};
 
 export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
   return <ScrollView {...SCROLL_CONTENT_PROPS}>{children}</ScrollView>;

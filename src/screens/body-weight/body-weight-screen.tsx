@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/base/button';
@@ -7,7 +6,8 @@ import { CardSegment } from '@/components/layout/card';
 import { EmptyState } from '@/components/layout/empty-state';
 import { Header } from '@/components/layout/header';
 import { ListRow } from '@/components/layout/list-row';
-import { Footer, LIST_CONTENT_PROPS, Screen } from '@/components/layout/screen';
+import { Footer, Screen } from '@/components/layout/screen';
+import { VirtualList } from '@/components/layout/virtual-list';
 import type { BodyWeight } from '@/domain/body';
 import { formatRelativeDate } from '@/domain/dates';
 import { formatDifference, formatWeight } from '@/domain/text/quantities';
@@ -47,12 +47,11 @@ export function BodyWeightScreen(): ReactElement {
     <Screen>
       <Header title="Body weight" />
       {newestEntry ? (
-        <FlashList
+        <VirtualList
           data={entries}
           renderItem={renderEntry}
           keyExtractor={(entry) => entry.date}
           ListHeaderComponent={<WeightTrend newestEntry={newestEntry} />}
-          {...LIST_CONTENT_PROPS}
         />
       ) : (
         <EmptyState

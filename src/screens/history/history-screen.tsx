@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AdBanner } from '@/components/ad-banner';
@@ -10,13 +9,14 @@ import { CardSegment } from '@/components/layout/card';
 import { EmptyState } from '@/components/layout/empty-state';
 import { TabHeader } from '@/components/layout/header';
 import { LoadingIndicator } from '@/components/layout/loading-indicator';
-import { Footer, LIST_CONTENT_PROPS, Screen, ScrollContent } from '@/components/layout/screen';
+import { Footer, Screen, ScrollContent } from '@/components/layout/screen';
 import { SectionLabel } from '@/components/layout/section-label';
+import { VirtualList } from '@/components/layout/virtual-list';
 import { OlderSessionsNotice } from '@/components/workouts/older-sessions-notice';
 import { spacing } from '@/constants/theme';
 import { getHistoryDayCount, getVisibleHistory } from '@/domain/history/history-window';
 import { getPersonalRecordsBySession, getTopRecords } from '@/domain/history/personal-records';
-import { useBodyStats, useHistory, useIsLogLoaded } from '@/store/selectors';
+import { useBodyStats, useHistory, useIsLogLoaded, useRecordHistory } from '@/store/selectors';
 import { useToday } from '@/store/use-clock';
 import { usePremium } from '@/store/use-premium';
 
@@ -36,11 +36,10 @@ export function HistoryScreen(): ReactElement {
   );
   const items = useMemo(() => createHistoryItems(sessions, today), [sessions, today]);
 
-  // Records take a pass over the whole log, so the first frame does not wait for them.
-  const showsRecords = useDeferredValue(isLogLoaded, false);
+  const recordHistory = useRecordHistory();
   const recordsBySession = useMemo(
-    () => getPersonalRecordsBySession(showsRecords ? history : [], unit),
-    [history, showsRecords, unit],
+    () => getPersonalRecordsBySession(recordHistory, unit),
+    [recordHistory, unit],
   );
 
   const volumePanel = (
@@ -85,12 +84,12 @@ export function HistoryScreen(): ReactElement {
     <Screen isTab>
       <TabHeader title="History" />
       {sessions.length > 0 ? (
-        <FlashList
+        <VirtualList
           data={items}
           renderItem={renderItem}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.type}
-          {...LIST_CONTENT_PROPS}
+
           ListHeaderComponent={volumePanel}
           ListFooterComponent={footer}
           ListFooterComponentStyle={styles.spaced}

@@ -40,7 +40,6 @@ function ActiveSession({ storedSession }: { storedSession: CurrentSession }): Re
     currentSession.update((current) => editSessionSet(current, change, gym)),
   );
   const recordSetIds = usePersonalRecords(storedSession).map(({ set }) => set.id);
-  useRecordSignal(recordSetIds.length);
 
   const session = editor.change ? editSessionSet(storedSession, editor.change, gym) : storedSession;
   const steps = getSteps(session);
@@ -54,6 +53,8 @@ function ActiveSession({ storedSession }: { storedSession: CurrentSession }): Re
     steps[0]
   )?.entry;
   const isOtherEntryOpen = focusedStep !== null && entry !== focusedStep.entry;
+
+  useRecordSignal(lastStep?.set, recordSetIds);
 
   function openSheet(nextSheet: SessionSheet): void {
     editor.close();

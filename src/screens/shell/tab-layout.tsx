@@ -1,5 +1,5 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/base/icon';
@@ -8,6 +8,8 @@ import { Touchable } from '@/components/base/touchable';
 import { colors, spacing } from '@/constants/theme';
 
 import { SessionBar } from './session-bar';
+
+const PRELOAD_DELAY_MS = 100;
 
 const TABS = [
   { name: 'index', label: 'Today', icon: 'flash' },
@@ -18,6 +20,12 @@ const TABS = [
 ] as const;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  // History is the slowest tab to mount, so it renders in advance, just after the first frame.
+  useEffect(() => {
+    const timeout = setTimeout(() => navigation.preload('history'), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [navigation]);
+
   return (
     <>
       <SessionBar />

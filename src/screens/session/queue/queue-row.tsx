@@ -11,10 +11,9 @@ import { DragHandle } from '@/components/workouts/sortable-groups';
 import { spacing } from '@/constants/theme';
 import type { EntryAction } from '@/domain/logging/entry-actions';
 import { hasPendingSet, isEntryBegun } from '@/domain/logging/steps';
-import { getPace } from '@/domain/pacing/duration';
+import type { Pace } from '@/domain/pacing/duration';
 import type { CurrentSession, SessionEntry } from '@/domain/session';
 import { describeQueuePosition } from '@/domain/text/queue-text';
-import { useDurationMultiplier } from '@/store/selectors';
 import { useClock } from '@/store/use-clock';
 
 import type { OpenSheet } from '../session-sheet';
@@ -68,13 +67,20 @@ function QueueActions({
 
 interface QueueRowProps extends QueueActionsProps {
   group: SessionEntry[];
+  pace: Pace;
   isExpanded: boolean;
   onToggle: () => void;
 }
 
-export function QueueRow({ group, isExpanded, onToggle, ...props }: QueueRowProps): ReactElement {
+export function QueueRow({
+  group,
+  pace,
+  isExpanded,
+  onToggle,
+  ...props
+}: QueueRowProps): ReactElement {
   const { session, entry, onOpenSheet } = props;
-  const pace = getPace(session, useDurationMultiplier());
+
   const position = useClock((nowMs) => describeQueuePosition(session, entry, pace, nowMs));
   const isFocused = pace.estimates[0]?.step.entry === entry;
   const isDraggable = group.some(hasPendingSet);

@@ -12,7 +12,9 @@ import { SortableGroups } from '@/components/workouts/sortable-groups';
 import { getGroups } from '@/domain/groups';
 import { moveGroupToIndex } from '@/domain/logging/queue-editing';
 import { getFocusedStep, getNextExerciseStep, hasPendingSet } from '@/domain/logging/steps';
+import { getPace } from '@/domain/pacing/duration';
 import type { CurrentSession, SessionEntry } from '@/domain/session';
+import { useDurationMultiplier } from '@/store/selectors';
 
 import type { OpenSheet } from '../session-sheet';
 import { useSessionActions } from '../use-session-actions';
@@ -29,6 +31,7 @@ interface QueueSheetProps {
 function QueueList(props: QueueSheetProps): ReactElement {
   const { session, onOpenSheet } = props;
   const { updateSession } = useSessionActions();
+  const pace = getPace(session, useDurationMultiplier());
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [expandedEntryId, setExpandedEntryId] = useState(
     (getNextExerciseStep(session) ?? getFocusedStep(session))?.entry.id,
@@ -45,6 +48,7 @@ function QueueList(props: QueueSheetProps): ReactElement {
         {...props}
         entry={entry}
         group={group}
+        pace={pace}
         isExpanded={isExpanded}
         onToggle={() => setExpandedEntryId(isExpanded ? undefined : entry.id)}
       />
