@@ -26,10 +26,7 @@ async function runCommand(): Promise<string[]> {
   if (options.check) return [...loadErrors, ...checkEntries(entries)];
   if (options.missing) return [...loadErrors, ...findMissingPoses(entries)];
   if (options['check-index']) return [...loadErrors, ...getIndexErrors(entries)];
-  if (options.landmarks) {
-    entries.forEach(printLandmarks);
-    return loadErrors;
-  }
+  if (options.landmarks) return [...loadErrors, ...printLandmarks(entries)];
 
   const drawErrors = options['write-index']
     ? []

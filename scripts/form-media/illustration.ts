@@ -1,8 +1,7 @@
-import type { Muscle } from '../../src/domain/exercise';
 import type { RuleName } from './checks/form-rules';
-import type { CheckName } from './checks/measurement';
 import type { Equipment } from './equipment/build-equipment';
 import type { View } from './render/camera';
+import type { Framing } from './render/framing';
 import { mergePoses } from './rig/merge-poses';
 import type { FrameName, Pose, Side } from './rig/pose';
 
@@ -10,8 +9,8 @@ import type { FrameName, Pose, Side } from './rig/pose';
 export interface Illustration {
   /** Defaults to 'side'. */
   view?: View;
-  /** Defaults to the catalog row's `primaryMuscles`. */
-  muscles?: readonly Muscle[];
+  /** What the camera fits. Defaults to 'scene'; any other value crops the rest. */
+  framing?: Framing;
   /** Limits the highlight on the limbs to one side. */
   highlightedSide?: Side;
   /** The frame that reads better at 48 px. Defaults to 'end'. */
@@ -20,8 +19,6 @@ export interface Illustration {
   supports?: readonly Equipment[];
   equipment?: readonly Equipment[];
   rules?: readonly RuleName[];
-  /** Checks that do not apply to this exercise. */
-  skippedChecks?: readonly CheckName[];
   /** Shared by both frames; `start` and `end` override it. */
   base?: Pose;
   start?: Pose;

@@ -1,3 +1,4 @@
+import { PROFILES, type Segment } from './profiles';
 import {
   createBasis,
   mirrorBasis,
@@ -7,15 +8,18 @@ import {
 } from '../geometry/basis';
 import { createUnitCircle, type Rings } from '../geometry/mesh';
 import { add, getDirection, normalize, type Vector } from '../geometry/vector';
+import type { Arm } from '../rig/arm';
 import { SIDE_SIGNS, SIDES, type Side } from '../rig/pose';
 import type { Skeleton } from '../rig/skeleton';
 import { getSpineBasis } from '../rig/spine';
-import { PROFILES, type Segment } from './profiles';
 
 const UNIT_RING = createUnitCircle(24);
+/** In the hand's basis. */
+const THUMB_BASE: Vector = [1.8, 2, 1];
+const THUMB_TIP: Vector = [4.9, 9, 4.4];
 
 /** A sphere within which no outline separates the parts that share it. */
-export interface Seam {
+interface Seam {
   center: Vector;
   radius: number;
 }
@@ -55,6 +59,16 @@ function toFootBone(basis: Basis): Basis {
   return { ...basis, up: basis.forward, forward: basis.up };
 }
 
+function buildHand({ hand, pose }: Arm, wrist: Seam, side: Side): BodyPart[] {
+  if ((pose.hand ?? 'fist') !== 'fist') return [createPart('openHand', hand, [wrist], side)];
+  const thumbBase = toWorldPoint(hand, THUMB_BASE);
+  const thumbAxis = getDirection(thumbBase, toWorldPoint(hand, THUMB_TIP));
+  return [
+    createPart('fist', hand, [wrist], side),
+    createPart('thumb', createBasis(thumbBase, thumbAxis, hand.forward), [wrist], side),
+  ];
+}
+
 function buildArm(skeleton: Skeleton, side: Side, shoulder: Seam, trunk: Seam): BodyPart[] {
   const { arm } = skeleton[side];
   const { chest } = skeleton;
@@ -66,7 +80,7 @@ function buildArm(skeleton: Skeleton, side: Side, shoulder: Seam, trunk: Seam): 
     createPart('trapezius', trapezius, [trunk, shoulder]),
     createPart('upperArm', arm.proximal, [shoulder, elbow], side),
     createPart('forearm', arm.distal, [elbow, wrist], side),
-    createPart((arm.pose.hand ?? 'fist') === 'fist' ? 'fist' : 'openHand', arm.hand, [wrist], side),
+    ...buildHand(arm, wrist, side),
   ];
 }
 

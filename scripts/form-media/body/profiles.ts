@@ -1,7 +1,7 @@
 import { sampleSpline } from '../geometry/spline';
 
 /** A cross-section: its distance along the bone, then its extent from the bone on each side, in cm. */
-export type Section = readonly [
+type Section = readonly [
   distance: number,
   front: number,
   back: number,
@@ -59,8 +59,12 @@ export const PROFILES = {
     [28.6, 0, 0, 0, 0],
   ]),
   fist: smoothProfile([
-    [-1, 0, 0, 0, 0], [0, 2.6, 2.6, 2.5, 2.5], [3.4, 4.5, 3.4, 3.4, 3], [6.4, 5.2, 4, 4.4, 3.6],
+    [-1, 0, 0, 0, 0], [0, 2.6, 2.6, 2.5, 2.5], [3.4, 3.8, 3.6, 3.4, 3], [6.4, 4.4, 4.2, 4.4, 3.6],
     [9, 4.1, 4.2, 4.2, 3.9], [11.1, 3, 3.2, 2.8, 2.8], [11.7, 0, 0, 0, 0],
+  ]),
+  thumb: smoothProfile([
+    [-2, 0, 0, 0, 0], [0, 2, 2, 2, 2], [4, 1.9, 1.9, 1.9, 1.9], [7.4, 1.5, 1.5, 1.5, 1.5],
+    [8.6, 1, 1, 1, 1], [9, 0, 0, 0, 0],
   ]),
   openHand: smoothProfile([
     [-2.4, 0, 0, 1, -1], [0, 2.8, 2.8, 3, 2], [4, 5, 3.8, 3.2, 0.8], [8, 5.4, 4.2, 3.2, -0.2],

@@ -1,7 +1,7 @@
+import type { Measurement } from './measurement';
 import { getAngle, getDirection, getDistance, Y_AXIS } from '../geometry/vector';
 import { getLandmark } from '../rig/landmarks';
 import type { Skeleton } from '../rig/skeleton';
-import type { Measurement } from './measurement';
 
 export type RuleName =
   | 'barOverMidFoot'

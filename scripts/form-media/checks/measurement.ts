@@ -1,6 +1,6 @@
 import type { RuleName } from './form-rules';
 
-export type CheckName =
+type CheckName =
   | 'reach'
   | 'jointRange'
   | 'floor'

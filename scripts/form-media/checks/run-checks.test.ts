@@ -1,6 +1,7 @@
 import { compose, type Illustration } from '../illustration';
+import { SUPINE_ON_BENCH } from '../presets/benches';
 import { BARBELL } from '../presets/implements';
-import { STANDING, SUPINE_ON_BENCH } from '../presets/positions';
+import { STANDING } from '../presets/standing';
 import { buildScenePair } from '../scene';
 import { formatFailure } from './measurement';
 import { checkPoses } from './run-checks';
@@ -44,6 +45,6 @@ it('rejects a planted foot with nothing under it', () => {
   );
 });
 
-it('omits a skipped check', () => {
-  expect(getFailureText(STANDING, { end: ARM_RAISE.start, skippedChecks: ['motion'] })).toBe('');
+it('rejects a pair without motion', () => {
+  expect(getFailureText(STANDING, { end: ARM_RAISE.start })).toContain('[both] motion');
 });

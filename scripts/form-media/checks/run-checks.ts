@@ -21,13 +21,8 @@ function labelResults(
   return measurements.map((measurement) => ({ ...measurement, check, frame }));
 }
 
-function selectFailures(
-  { skippedChecks = [] }: Illustration,
-  results: CheckResult[],
-): CheckResult[] {
-  return results.filter(
-    (result) => !isWithinLimits(result) && !skippedChecks.some((check) => check === result.check),
-  );
+function selectFailures(results: CheckResult[]): CheckResult[] {
+  return results.filter((result) => !isWithinLimits(result));
 }
 
 /** Returns the failures of every check that needs no rendering. */
@@ -45,7 +40,7 @@ export function checkPoses(illustration: Illustration, pair: ScenePair): CheckRe
       ),
     ];
   });
-  return selectFailures(illustration, [
+  return selectFailures([
     ...frameResults,
     ...labelResults('padContact', 'both', measurePadContact(pair)),
     ...labelResults('rigidLength', 'both', measureRigidLengths(pair)),
@@ -53,12 +48,9 @@ export function checkPoses(illustration: Illustration, pair: ScenePair): CheckRe
   ]);
 }
 
-export function checkMuscleVisibility(
-  illustration: Illustration,
-  { start, end }: RenderedPair,
-): CheckResult[] {
+export function checkMuscleVisibility({ start, end }: RenderedPair): CheckResult[] {
   const value = Math.max(start.muscleArea, end.muscleArea);
-  return selectFailures(illustration, [
+  return selectFailures([
     {
       check: 'muscleVisibility',
       frame: 'both',

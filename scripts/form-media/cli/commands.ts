@@ -5,7 +5,7 @@ import { checkMuscleVisibility, checkPoses } from '../checks/run-checks';
 import { renderPair } from '../render/render-pair';
 import { getLandmark, LANDMARKS } from '../rig/landmarks';
 import { FRAME_NAMES, SIDES } from '../rig/pose';
-import { buildScenePair } from '../scene';
+import { buildScenePair, type ScenePair } from '../scene';
 import { writeContactSheets, type SheetCell } from './contact-sheets';
 import { loadCatalogMuscles } from './load-catalog';
 import type { PoseEntry } from './load-poses';
@@ -15,24 +15,44 @@ function formatFailures(mediaKey: string, failures: readonly CheckResult[]): str
   return failures.map((failure) => `${mediaKey} ${formatFailure(failure)}`);
 }
 
-/** Returns the failure messages of the checks that need no rendering. */
-export function checkEntries(entries: readonly PoseEntry[]): string[] {
-  return entries.flatMap(({ mediaKey, illustration }) =>
-    formatFailures(mediaKey, checkPoses(illustration, buildScenePair(illustration))),
-  );
-}
-
-export function printLandmarks({ mediaKey, illustration }: PoseEntry): void {
-  const pair = buildScenePair(illustration);
-  for (const frame of FRAME_NAMES) {
-    for (const side of SIDES) {
-      const positions = LANDMARKS.map(
-        (landmark) =>
-          `${landmark} [${getLandmark(pair[frame].skeleton, landmark, side).map(Math.round).join()}]`,
-      );
-      console.log(`${mediaKey} [${frame}] ${side}: ${positions.join(' ')}`);
+/** Builds each entry's scenes. An entry that throws is reported by its media key and omitted. */
+function* buildScenes(
+  entries: readonly PoseEntry[],
+  errors: string[],
+): Generator<PoseEntry & { pair: ScenePair }> {
+  for (const entry of entries) {
+    try {
+      yield { ...entry, pair: buildScenePair(entry.illustration) };
+    } catch (error) {
+      errors.push(`${entry.mediaKey} (${entry.filePath}) failed to build: ${String(error)}`);
     }
   }
+}
+
+/** Returns the failure messages of the checks that need no rendering. */
+export function checkEntries(entries: readonly PoseEntry[]): string[] {
+  const errors: string[] = [];
+  for (const { mediaKey, illustration, pair } of buildScenes(entries, errors)) {
+    errors.push(...formatFailures(mediaKey, checkPoses(illustration, pair)));
+  }
+  return errors;
+}
+
+/** Prints the joint positions of `entries` and returns their build errors. */
+export function printLandmarks(entries: readonly PoseEntry[]): string[] {
+  const errors: string[] = [];
+  for (const { mediaKey, pair } of buildScenes(entries, errors)) {
+    for (const frame of FRAME_NAMES) {
+      for (const side of SIDES) {
+        const positions = LANDMARKS.map(
+          (landmark) =>
+            `${landmark} [${getLandmark(pair[frame].skeleton, landmark, side).map(Math.round).join()}]`,
+        );
+        console.log(`${mediaKey} [${frame}] ${side}: ${positions.join(' ')}`);
+      }
+    }
+  }
+  return errors;
 }
 
 /** Returns one message for each catalog row that has no pose. */
@@ -54,16 +74,11 @@ export async function drawEntries(
   const startTimeMs = performance.now();
   mkdirSync(ASSETS_DIRECTORY, { recursive: true });
 
-  for (const { mediaKey, illustration } of entries) {
-    const pair = buildScenePair(illustration);
-    const frames = await renderPair(
-      pair,
-      illustration.muscles ?? catalogMuscles.get(mediaKey) ?? [],
-      illustration.highlightedSide,
-    );
+  for (const { mediaKey, illustration, pair } of buildScenes(entries, errors)) {
+    const frames = await renderPair(pair, catalogMuscles.get(mediaKey) ?? [], illustration);
     const messages = formatFailures(mediaKey, [
       ...checkPoses(illustration, pair),
-      ...checkMuscleVisibility(illustration, frames),
+      ...checkMuscleVisibility(frames),
     ]);
     if (catalogMuscles.has(mediaKey)) {
       FRAME_NAMES.forEach((frame) =>

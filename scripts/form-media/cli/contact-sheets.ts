@@ -1,5 +1,6 @@
 import { mkdirSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
+
 import sharp, { type OverlayOptions } from 'sharp';
 
 import { COLORS } from '../render/palette';

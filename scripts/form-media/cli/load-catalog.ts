@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { exerciseSchema, type Muscle } from '../../../src/domain/exercise';
 import { CATALOG_DIRECTORY } from './paths';
+import { exerciseSchema, type Muscle } from '../../../src/domain/exercise';
 
 const catalogFileSchema = exerciseSchema.pick({ id: true, primaryMuscles: true }).array();
 

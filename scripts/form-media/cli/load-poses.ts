@@ -13,7 +13,7 @@ export interface PoseEntry {
   filePath: string;
 }
 
-export interface PoseSelection {
+interface PoseSelection {
   entries: PoseEntry[];
   errors: string[];
 }

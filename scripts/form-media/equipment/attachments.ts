@@ -1,9 +1,9 @@
-import { add, getDirection, getDistance, Y_AXIS, type Vector } from '../geometry/vector';
-import type { Arm } from '../rig/arm';
 import { BAR_RADIUS } from './bars';
 import { createWheel } from './discs';
 import { getArms, type BuildContext } from './locations';
 import { createRod, createSphere, createTube, getSpan, type Solid } from './solids';
+import { add, getDirection, getDistance, Y_AXIS, type Vector } from '../geometry/vector';
+import type { Arm } from '../rig/arm';
 
 const ROPE_LENGTH = 30;
 const STIRRUP_DEPTH = 13;

@@ -1,13 +1,3 @@
-import {
-  add,
-  getDirection,
-  getDistance,
-  setHeight,
-  X_AXIS,
-  Z_AXIS,
-  type Point,
-  type Vector,
-} from '../geometry/vector';
 import { createPlate } from './discs';
 import {
   getVisibleSigns,
@@ -16,15 +6,25 @@ import {
   type BuildContext,
   type Location,
 } from './locations';
-import { createBeams, createPost, createRod, createTube, getSpan, type Solid } from './solids';
+import { createSmithFrame } from './smith-machine';
+import { createPost, createRod, createTube, getSpan, type Solid } from './solids';
+import {
+  add,
+  getDirection,
+  getDistance,
+  X_AXIS,
+  Z_AXIS,
+  type Point,
+  type Vector,
+} from '../geometry/vector';
 
 export const BAR_RADIUS = 1.6;
 const SLEEVE_RADIUS = 2.3;
 const FULL_PLATE_RADIUS = 22.5;
 
 export interface Barbell {
-  /** A 'smithBar' has rails at its start position. */
-  type: 'barbell' | 'ezBar' | 'smithBar';
+  /** A 'smithMachine' adds a frame, with guide rails at the hands' start position. */
+  type: 'barbell' | 'ezBar' | 'smithMachine';
   /** Centre of a bar along z. If omitted, the bar passes through both hands. */
   at?: Location;
   /** 0 draws an empty bar. */
@@ -68,16 +68,6 @@ function createCamberedShaft(from: Vector, to: Vector, center: Vector): Solid[] 
   return createTube([from, ...bends, to], BAR_RADIUS);
 }
 
-function createSmithRails(item: Barbell, railOffset: number, context: BuildContext): Solid[] {
-  const getCenter = (frame: 'start' | 'end'): Vector =>
-    resolveLocation(item.at ?? 'hand', { ...context, frame });
-  const height = Math.max(150, getCenter('start')[1] + 30, getCenter('end')[1] + 30);
-  const tops = getVisibleSigns(context).map((sign) =>
-    add(setHeight(getCenter('start'), height), Z_AXIS, sign * railOffset),
-  );
-  return [...tops.flatMap(createPost), ...createBeams(...tops)];
-}
-
 export function buildBarbell(item: Barbell, context: BuildContext): Solid[] {
   const { left, right } = context.skeletons[context.frame];
   const isCambered = item.type === 'ezBar';
@@ -109,7 +99,7 @@ export function buildBarbell(item: Barbell, context: BuildContext): Solid[] {
       item.plateRadius ?? (isCambered ? 14 : FULL_PLATE_RADIUS),
       context,
     ),
-    ...(item.type === 'smithBar' ? createSmithRails(item, plateOffset - 7, context) : []),
+    ...(item.type === 'smithMachine' ? createSmithFrame(plateOffset - 7, context) : []),
   ];
 }
 

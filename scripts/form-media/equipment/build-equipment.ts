@@ -1,5 +1,5 @@
-import { SIDES, type FrameName, type Side } from '../rig/pose';
 import { createHandle } from './attachments';
+import { buildBand, type Band } from './bands';
 import {
   buildBarbell,
   buildLandmine,
@@ -16,13 +16,14 @@ import {
   type FlatBench,
   type Seat,
 } from './benches';
-import { buildBand, buildCable, type Band, type Cable } from './cables';
+import { buildCable, type Cable } from './cables';
 import { buildHandWeight, type HandWeight } from './hand-weights';
 import { getArms, type BuildContext } from './locations';
 import { buildPrimitive, type Primitive } from './primitives';
 import type { Solid } from './solids';
 import { buildStation, type Station } from './stations';
 import { buildWeightStack, type WeightStack } from './weight-stack';
+import { SIDES, type FrameName, type Side } from '../rig/pose';
 
 /** A machine's handle in each fist. */
 interface Handles {
@@ -55,14 +56,18 @@ export type Equipment = Item & {
   onlyIn?: FrameName;
 };
 
+function markEssential(solids: Solid[]): Solid[] {
+  return solids.map((solid) => ({ ...solid, isEssential: true }));
+}
+
 function buildItem(item: Item, context: BuildContext): Solid[] {
   switch (item.type) {
     case 'barbell':
     case 'ezBar':
-    case 'smithBar':
-      return buildBarbell(item, context);
+    case 'smithMachine':
+      return markEssential(buildBarbell(item, context));
     case 'trapBar':
-      return buildTrapBar(context);
+      return markEssential(buildTrapBar(context));
     case 'landmine':
       return buildLandmine(item, context);
     case 'dumbbell':
@@ -70,7 +75,7 @@ function buildItem(item: Item, context: BuildContext): Solid[] {
     case 'plate':
     case 'medicineBall':
     case 'abWheel':
-      return buildHandWeight(item, context);
+      return markEssential(buildHandWeight(item, context));
     case 'cable':
       return buildCable(item, context);
     case 'band':

@@ -1,3 +1,8 @@
+import { buildAttachment, type AttachmentType } from './attachments';
+import { createWheel } from './discs';
+import { resolveLocation, resolvePoint, type BuildContext, type Location } from './locations';
+import { createBeams, createRod, type Solid } from './solids';
+import { CABLE_RADIUS, createTower, TOWER_WIDTH } from './weight-stack';
 import {
   add,
   clamp,
@@ -10,11 +15,6 @@ import {
   type Vector,
 } from '../geometry/vector';
 import { FRAME_NAMES } from '../rig/pose';
-import { buildAttachment, type AttachmentType } from './attachments';
-import { createWheel } from './discs';
-import { resolveLocation, resolvePoint, type BuildContext, type Location } from './locations';
-import { createBeams, createRod, createTube, type Solid } from './solids';
-import { CABLE_RADIUS, createTower, TOWER_WIDTH } from './weight-stack';
 
 const MIN_TOWER_HEIGHT = 150;
 const PULLEY_TO_TOWER_CM = 25;
@@ -26,13 +26,8 @@ export interface Cable {
   attachment?: AttachmentType;
   /** Defaults to 'ankle' for an ankle cuff and to 'hand' otherwise. */
   to?: Location;
-  /** Top centre of the tower. Defaults to beside the pulley, away from the figure; null omits it. */
-  towerTop?: Point | null;
-}
-
-export interface Band {
-  type: 'band';
-  points: readonly Location[];
+  /** Top centre of the tower. Defaults to beside the pulley, away from the figure. */
+  towerTop?: Point;
 }
 
 function getDefaultTowerTop(pulley: Vector, { viewBasis, skeletons }: BuildContext): Vector {
@@ -59,13 +54,6 @@ export function buildCable(item: Cable, context: BuildContext): Solid[] {
   const pulley = resolvePoint(item.pulley, context);
   const end = resolveLocation(to, context);
   const { solids, clip } = buildAttachment(attachment, end, getDirection(end, pulley), context);
-  const cable = [
-    ...solids,
-    createRod(clip, pulley, CABLE_RADIUS),
-    createWheel(pulley, context.viewBasis.lateral, 5, 4),
-  ];
-  if (item.towerTop === null) return cable;
-
   const towerTop = item.towerTop
     ? resolvePoint(item.towerTop, context)
     : getDefaultTowerTop(pulley, context);
@@ -74,15 +62,10 @@ export function buildCable(item: Cable, context: BuildContext): Solid[] {
   );
   const lift = clamp((getDistance(pulley, end) - restLength) * 0.6, 2, towerTop[1] - 60);
   return [
-    ...cable,
+    ...solids,
+    createRod(clip, pulley, CABLE_RADIUS),
+    { ...createWheel(pulley, context.viewBasis.lateral, 5, 4), isEssential: true },
     ...createBoom(pulley, towerTop, context),
     ...createTower(towerTop, lift, context),
   ];
-}
-
-export function buildBand({ points }: Band, context: BuildContext): Solid[] {
-  return createTube(
-    points.map((point) => resolveLocation(point, context)),
-    1.2,
-  );
 }

@@ -1,6 +1,6 @@
+import { createLathe, type LatheRow, type Solid } from './solids';
 import type { Vector } from '../geometry/vector';
 import type { Tone } from '../render/palette';
-import { createLathe, type LatheRow, type Solid } from './solids';
 
 /** A concentric band of a disc's face, from the previous band's radius out to `radius`. */
 type Band = readonly [radius: number, tone: Tone];

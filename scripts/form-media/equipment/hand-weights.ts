@@ -1,3 +1,7 @@
+import { BAR_RADIUS } from './bars';
+import { createPlate, createWheel } from './discs';
+import { resolveLocation, resolvePoint, type BuildContext, type Location } from './locations';
+import { createLathe, createRod, createSphere, createTube, getSpan, type Solid } from './solids';
 import { createBasis, toWorldPoint, type Basis } from '../geometry/basis';
 import {
   add,
@@ -12,10 +16,6 @@ import {
   type Vector,
 } from '../geometry/vector';
 import { SIDE_SIGNS } from '../rig/pose';
-import { BAR_RADIUS } from './bars';
-import { createPlate, createWheel } from './discs';
-import { resolveLocation, resolvePoint, type BuildContext, type Location } from './locations';
-import { createLathe, createRod, createSphere, createTube, getSpan, type Solid } from './solids';
 
 /** A dumbbell closer than this many degrees to the view axis is unrecognizable. */
 const MIN_DUMBBELL_VIEW_ANGLE = 42;

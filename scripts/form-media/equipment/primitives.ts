@@ -1,13 +1,3 @@
-import { createBasis, WORLD, type Basis } from '../geometry/basis';
-import {
-  add,
-  getDistance,
-  getMidpoint,
-  normalize,
-  Z_AXIS,
-  type Point,
-  type Vector,
-} from '../geometry/vector';
 import { createWheel } from './discs';
 import {
   resolveLocation,
@@ -29,6 +19,16 @@ import {
   type EquipmentTone,
   type Solid,
 } from './solids';
+import { createBasis, WORLD, type Basis } from '../geometry/basis';
+import {
+  add,
+  getDistance,
+  getMidpoint,
+  normalize,
+  Z_AXIS,
+  type Point,
+  type Vector,
+} from '../geometry/vector';
 
 export const ROLLER_RADIUS = 6;
 const DEFAULT_PAD_WIDTH = 28;

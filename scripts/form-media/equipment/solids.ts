@@ -19,10 +19,10 @@ import {
 } from '../geometry/vector';
 import type { Tone } from '../render/palette';
 
-export const PAD_THICKNESS = 6;
+const PAD_THICKNESS = 6;
 export const BEAM_WIDTH = 5;
 
-export type EquipmentTone = Extract<Tone, 'shadow' | 'dark' | 'light'>;
+export type EquipmentTone = Extract<Tone, 'shadow' | 'dark' | 'light' | 'band'>;
 
 export interface Solid {
   rings: Rings;
@@ -32,6 +32,8 @@ export interface Solid {
   getSignedDistance: (point: Vector) => number;
   /** True if an outline separates the solid from the equipment behind it. */
   isOutlined?: boolean;
+  /** True if a cropped view must contain the solid. */
+  isEssential?: boolean;
   /** Set if the body must rest on this solid; names it in check failures. */
   padName?: string;
   /** Set if the solid is a bar, whose axis must stay outside the body. */

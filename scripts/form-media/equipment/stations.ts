@@ -1,3 +1,13 @@
+import { BAR_RADIUS } from './bars';
+import { createPlate } from './discs';
+import {
+  getVisibleSigns,
+  resolveLocation,
+  resolvePoint,
+  type BuildContext,
+  type Location,
+} from './locations';
+import { createBeams, createPost, createRod, createTube, getSpan, type Solid } from './solids';
 import { createBasis, toWorldPoint } from '../geometry/basis';
 import { createUnitCircle } from '../geometry/mesh';
 import {
@@ -11,16 +21,6 @@ import {
   type Vector,
 } from '../geometry/vector';
 import { SIDE_SIGNS, SIDES } from '../rig/pose';
-import { BAR_RADIUS } from './bars';
-import { createPlate } from './discs';
-import {
-  getVisibleSigns,
-  resolveLocation,
-  resolvePoint,
-  type BuildContext,
-  type Location,
-} from './locations';
-import { createBeams, createPost, createRod, createTube, getSpan, type Solid } from './solids';
 
 const UPRIGHT_HALF_SPACING = 52;
 const RING_RADIUS = 9;

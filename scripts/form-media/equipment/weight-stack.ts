@@ -1,7 +1,7 @@
-import { createBasis } from '../geometry/basis';
-import { add, setHeight, Y_AXIS, type Vector } from '../geometry/vector';
 import { resolvePoint, type BuildContext } from './locations';
 import { BEAM_WIDTH, createBeams, createBox, createRod, getSpan, type Solid } from './solids';
+import { createBasis } from '../geometry/basis';
+import { add, setHeight, Y_AXIS, type Vector } from '../geometry/vector';
 
 export const CABLE_RADIUS = 0.6;
 export const TOWER_WIDTH = 32;

@@ -3,7 +3,7 @@ import type { Vector } from './vector';
 /** A surface of consecutive rings. All have the same length, and each ends on its first point. */
 export type Rings = readonly (readonly Vector[])[];
 
-export interface Bounds {
+interface Bounds {
   minimum: Vector;
   maximum: Vector;
 }

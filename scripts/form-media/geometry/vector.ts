@@ -50,7 +50,7 @@ export function cross(a: Vector, b: Vector): Vector {
   return [a[1] * b[2] - a[2] * b[1], a[2] * b[0] - a[0] * b[2], a[0] * b[1] - a[1] * b[0]];
 }
 
-export function getLength(vector: Vector): number {
+function getLength(vector: Vector): number {
   return Math.sqrt(dot(vector, vector));
 }
 

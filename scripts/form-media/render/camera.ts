@@ -4,8 +4,6 @@ import { getMidpoint, subtract, type Vector } from '../geometry/vector';
 
 /** Cells along each side of the depth field: two for each pixel of the image. */
 export const FIELD_SIZE = 1080;
-const FILL_FRACTION = 0.93;
-const MIN_EXTENT_CM = 140;
 
 /** Degrees. Yaw 0 looks at the figure's right side and 90 at its front; pitch 90 looks down. */
 interface ViewAngles {
@@ -19,8 +17,6 @@ const NAMED_VIEWS = {
   back: { yaw: -90 },
   'front-quarter': { yaw: 48, pitch: 10 },
   'back-quarter': { yaw: -48, pitch: 10 },
-  'high-quarter': { yaw: 48, pitch: 30 },
-  top: { yaw: 90, pitch: 90 },
 } satisfies Record<string, ViewAngles>;
 
 export type View = keyof typeof NAMED_VIEWS | ViewAngles;
@@ -36,13 +32,18 @@ export function getViewBasis(view: View): Basis {
   return rotateBasis(rotateBasis(WORLD, 'lateral', 'forward', yaw), 'lateral', 'up', pitch);
 }
 
-/** Returns the camera that centres `points` and shows them as large as fits. */
-export function fitCamera(viewBasis: Basis, points: readonly Vector[]): Camera {
+/** Returns the camera that centres `points` inside `margin`, a fraction of the image's side. */
+export function fitCamera(
+  viewBasis: Basis,
+  points: readonly Vector[],
+  margin: number,
+  minExtentCm = 0,
+): Camera {
   const { minimum, maximum } = getBounds(points.map((point) => toLocalPoint(viewBasis, point)));
   const [width, height] = subtract(maximum, minimum);
   return {
     basis: translateBasis(viewBasis, getMidpoint(minimum, maximum)),
-    cellsPerCm: (FIELD_SIZE * FILL_FRACTION) / Math.max(width, height, MIN_EXTENT_CM),
+    cellsPerCm: (FIELD_SIZE * (1 - 2 * margin)) / Math.max(width, height, minExtentCm),
   };
 }
 

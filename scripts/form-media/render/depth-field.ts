@@ -1,6 +1,6 @@
-import type { Rings } from '../geometry/mesh';
 import { FIELD_SIZE, projectPoint, type Camera } from './camera';
 import type { Texture } from './textures';
+import type { Rings } from '../geometry/mesh';
 
 export const NO_MESH = -1;
 const EPSILON = 1e-6;
@@ -45,21 +45,23 @@ function sampleTriangle(
   const area = (b.x - a.x) * (c.y - a.y) - (c.x - a.x) * (b.y - a.y);
   if (Math.abs(area) < EPSILON) return;
   const inverseArea = 1 / area;
-  const bottom = Math.max(a.y, b.y, c.y);
   const { size, depths, meshIndexes, toneIndexes } = field;
+  const top = Math.max(0, Math.min(a.y, b.y, c.y));
+  const bottom = Math.min(size - 1, Math.max(a.y, b.y, c.y));
 
-  for (let y = Math.ceil(Math.min(a.y, b.y, c.y)); y <= bottom; y++) {
+  for (let y = Math.ceil(top); y <= bottom; y++) {
     const left = Math.min(
       getCrossing(a, b, y, size),
       getCrossing(b, c, y, size),
       getCrossing(c, a, y, size),
     );
     const right = Math.max(
-      getCrossing(a, b, y, 0),
-      getCrossing(b, c, y, 0),
-      getCrossing(c, a, y, 0),
+      getCrossing(a, b, y, -1),
+      getCrossing(b, c, y, -1),
+      getCrossing(c, a, y, -1),
     );
-    for (let x = Math.ceil(left - EPSILON); x <= right + EPSILON; x++) {
+    const lastColumn = Math.min(size - 1, right + EPSILON);
+    for (let x = Math.max(0, Math.ceil(left - EPSILON)); x <= lastColumn; x++) {
       const weightB = ((x - a.x) * (c.y - a.y) - (c.x - a.x) * (y - a.y)) * inverseArea;
       const weightC = ((b.x - a.x) * (y - a.y) - (x - a.x) * (b.y - a.y)) * inverseArea;
       const weightA = 1 - weightB - weightC;
@@ -94,7 +96,7 @@ function projectMesh({ rings, texture, textureRows }: TexturedMesh, camera: Came
   );
 }
 
-/** Resolves which surface is visible in each cell. `camera` must contain every mesh. */
+/** Resolves which surface is visible in each cell. */
 export function createDepthField(meshes: readonly TexturedMesh[], camera: Camera): DepthField {
   const field = {
     size: FIELD_SIZE,

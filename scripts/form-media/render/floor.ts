@@ -1,8 +1,9 @@
-import type { Basis } from '../geometry/basis';
-import { getBounds } from '../geometry/mesh';
-import { add, dot, ORIGIN, type Vector } from '../geometry/vector';
 import { projectPoint, type Camera } from './camera';
 import { COLORS } from './palette';
+import { toLocalPoint, type Basis } from '../geometry/basis';
+import { getBounds, getVertices } from '../geometry/mesh';
+import { add, ORIGIN, type Vector } from '../geometry/vector';
+import type { Scene, ScenePair } from '../scene';
 
 const MARGIN_CM = 6;
 const MIN_LINE_HALF_LENGTH_CM = 48;
@@ -19,16 +20,24 @@ function padRange(minimum: number, maximum: number, minHalfLength: number): [num
   return [center - halfLength, center + halfLength];
 }
 
-/** Returns the floor under `points`: a line's ends for a level view, else a rectangle's corners. */
-export function getFloorCorners(viewBasis: Basis, points: readonly Vector[]): Vector[] {
-  const lowPoints = points.filter((point) => point[1] < CONTACT_HEIGHT_CM);
-  const contacts = lowPoints.length > 0 ? lowPoints : [ORIGIN];
+/** Returns the points that the floor lies under: the body and the equipment near the floor. */
+function getFootprint({ body, solids }: Scene): Vector[] {
+  return getVertices(body).concat(
+    getVertices(solids).filter((point) => point[1] < CONTACT_HEIGHT_CM),
+  );
+}
+
+/** Returns the floor of both frames: a line's ends for a level view, else a rectangle's corners. */
+export function getFloorCorners({ start, end, viewBasis }: ScenePair): Vector[] {
+  const footprint = getFootprint(start).concat(getFootprint(end));
   if (isLevel(viewBasis)) {
-    const offsets = contacts.map((point) => dot(point, viewBasis.forward));
-    const range = padRange(Math.min(...offsets), Math.max(...offsets), MIN_LINE_HALF_LENGTH_CM);
+    const { minimum, maximum } = getBounds(
+      footprint.map((point) => toLocalPoint(viewBasis, point)),
+    );
+    const range = padRange(minimum[0], maximum[0], MIN_LINE_HALF_LENGTH_CM);
     return range.map((offset) => add(ORIGIN, viewBasis.forward, offset));
   }
-  const { minimum, maximum } = getBounds(contacts);
+  const { minimum, maximum } = getBounds(footprint);
   const [back, front] = padRange(minimum[0], maximum[0], MIN_MAT_HALF_LENGTH_CM);
   const [left, right] = padRange(minimum[2], maximum[2], MIN_MAT_HALF_LENGTH_CM);
   return [

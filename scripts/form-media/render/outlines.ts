@@ -1,9 +1,9 @@
-import type { BodyPart } from '../body/build-body';
-import type { Solid } from '../equipment/solids';
-import { clamp, getDistance, type Vector } from '../geometry/vector';
 import { projectPoint, type Camera } from './camera';
 import { NO_MESH, type DepthField } from './depth-field';
 import { TONES } from './palette';
+import type { BodyPart } from '../body/build-body';
+import type { Solid } from '../equipment/solids';
+import { clamp, getDistance, type Vector } from '../geometry/vector';
 
 const BODY_OUTLINE_CM = 1.1;
 const EQUIPMENT_OUTLINE_CM = 0.8;

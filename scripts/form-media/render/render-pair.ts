@@ -4,10 +4,11 @@ import type { Muscle } from '../../../src/domain/exercise';
 import type { BodyPart } from '../body/build-body';
 import { PROFILES } from '../body/profiles';
 import type { Solid } from '../equipment/solids';
-import { getVertices } from '../geometry/mesh';
-import type { FrameName, Side } from '../rig/pose';
+import type { Illustration } from '../illustration';
+import { createCamera, drawEdgeFade } from './framing';
+import type { FrameName } from '../rig/pose';
 import type { ScenePair } from '../scene';
-import { FIELD_SIZE, fitCamera } from './camera';
+import { FIELD_SIZE } from './camera';
 import { createDepthField, type TexturedMesh } from './depth-field';
 import { drawFloor, getFloorCorners } from './floor';
 import { drawOutlines } from './outlines';
@@ -18,7 +19,7 @@ import { traceTones } from './trace-tones';
 const IMAGE_SIZE = 540;
 const WEBP_OPTIONS = { quality: 72, effort: 3 };
 
-export interface RenderedFrame {
+interface RenderedFrame {
   webp: Buffer;
   /** Visible highlighted area in cm². */
   muscleArea: number;
@@ -60,13 +61,10 @@ function countMuscleCells(toneIndexes: Uint8Array): number {
 export async function renderPair(
   pair: ScenePair,
   muscles: readonly Muscle[],
-  highlightedSide?: Side,
+  { highlightedSide, framing = 'scene' }: Illustration,
 ): Promise<RenderedPair> {
-  const points = getVertices(
-    [pair.start, pair.end].flatMap(({ body, solids }) => [...body, ...solids]),
-  );
-  const floorCorners = getFloorCorners(pair.viewBasis, points);
-  const camera = fitCamera(pair.viewBasis, points.concat(floorCorners));
+  const floorCorners = getFloorCorners(pair);
+  const camera = createCamera(pair, framing);
 
   async function renderFrame(frameName: FrameName): Promise<RenderedFrame> {
     const { body, solids } = pair[frameName];
@@ -83,7 +81,7 @@ export async function renderPair(
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE}" height="${IMAGE_SIZE}"
       viewBox="0 0 ${FIELD_SIZE} ${FIELD_SIZE}">
       <rect width="100%" height="100%" fill="${COLORS.background}"/>
-      ${drawFloor(floorCorners, camera)}${traceTones(field.toneIndexes)}
+      ${drawFloor(floorCorners, camera)}${traceTones(field.toneIndexes)}${drawEdgeFade(framing)}
     </svg>`;
     return {
       muscleArea: countMuscleCells(field.toneIndexes) / camera.cellsPerCm ** 2,

@@ -1,6 +1,7 @@
 import { curveCatmullRom, curveCatmullRomClosed, line, type CurveFactory } from 'd3-shape';
 import sharp from 'sharp';
 
+import { TONES, type Tone } from './palette';
 import type { Muscle } from '../../../src/domain/exercise';
 import type { Segment } from '../body/profiles';
 import {
@@ -9,14 +10,13 @@ import {
   SYMMETRIC_SEGMENTS,
   type SurfaceCurve,
 } from '../body/surface-regions';
-import { TONES, type Tone } from './palette';
 
 const TEXELS_PER_CM = 8;
 const MIN_DISTANCE = -14;
 const MAX_DISTANCE = 62;
 const DEFINITION_LINE_WIDTH = 0.55;
 /** Approximate circumferences in cm, which keep texels square and line widths even. */
-const CIRCUMFERENCES: Partial<Record<Segment, number>> = { torso: 96, thigh: 58 };
+const CIRCUMFERENCES: Partial<Record<Segment, number>> = { torso: 96, thigh: 58, fist: 30 };
 const DEFAULT_CIRCUMFERENCE = 38;
 
 /** A segment's unwrapped surface, as indexes into TONES. */
@@ -63,10 +63,11 @@ async function createTexture(
   // On a limb, a highlighted region replaces the definition line that it would cross.
   const lines =
     isFar || (regions.length > 0 && segment !== 'torso') ? [] : (DEFINITION_LINES[segment] ?? []);
+  const lineTone = segment === 'fist' ? 'light' : 'definition';
   const encodeTone = (tone: Tone): string => `rgb(${TONES.indexOf(tone)},0,0)`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" shape-rendering="crispEdges">
     <rect width="100%" height="100%" fill="${encodeTone(isFar ? 'farSkin' : 'skin')}"/>
-    <g fill="none" stroke="${encodeTone('definition')}" stroke-width="${DEFINITION_LINE_WIDTH * TEXELS_PER_CM}">
+    <g fill="none" stroke="${encodeTone(lineTone)}" stroke-width="${DEFINITION_LINE_WIDTH * TEXELS_PER_CM}">
       ${createPaths(segment, lines, curveCatmullRom, width)}
     </g>
     <g fill="${encodeTone(isFar ? 'farMuscle' : 'muscle')}">

@@ -1,3 +1,6 @@
+import { DIMENSIONS } from './dimensions';
+import { getLimbSpace, solveLimb, type Limb, type LimbMount } from './limb';
+import type { ArmPose } from './pose';
 import {
   createBasis,
   mirrorBasis,
@@ -17,9 +20,6 @@ import {
   X_AXIS,
   type Vector,
 } from '../geometry/vector';
-import { DIMENSIONS } from './dimensions';
-import { getLimbSpace, solveLimb, type Limb, type LimbMount } from './limb';
-import type { ArmPose } from './pose';
 
 export interface Arm extends Limb {
   pose: ArmPose;

@@ -1,8 +1,8 @@
-import { toWorldPoint } from '../geometry/basis';
-import { getMidpoint, type Vector } from '../geometry/vector';
 import { DIMENSIONS } from './dimensions';
 import type { Side } from './pose';
 import type { SideLimbs, Skeleton } from './skeleton';
+import { toWorldPoint } from '../geometry/basis';
+import { getMidpoint, type Vector } from '../geometry/vector';
 
 export const LANDMARKS = [
   'head',

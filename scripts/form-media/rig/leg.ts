@@ -1,3 +1,6 @@
+import { DIMENSIONS } from './dimensions';
+import { solveLimb, type Limb, type LimbMount } from './limb';
+import type { LegPose } from './pose';
 import {
   mirrorBasis,
   rotateBasis,
@@ -7,9 +10,6 @@ import {
   type Basis,
 } from '../geometry/basis';
 import { scale, toVector, type Vector } from '../geometry/vector';
-import { DIMENSIONS } from './dimensions';
-import { solveLimb, type Limb, type LimbMount } from './limb';
-import type { LegPose } from './pose';
 
 const DEFAULT_STANCE_HALF_WIDTH = 13;
 const DEFAULT_TOE_OUT = 10;

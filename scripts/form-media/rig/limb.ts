@@ -1,3 +1,4 @@
+import type { BoneAngle, LimbPose } from './pose';
 import {
   createBasis,
   mirrorBasis,
@@ -21,7 +22,6 @@ import {
   Z_AXIS,
   type Vector,
 } from '../geometry/vector';
-import type { BoneAngle, LimbPose } from './pose';
 
 /** Below this flexion in degrees, the two bones do not define a reliable bend plane. */
 const MIN_BEND_PLANE_FLEXION = 22;

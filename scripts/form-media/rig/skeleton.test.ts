@@ -1,7 +1,7 @@
-import { getDistance } from '../geometry/vector';
 import { getLandmark } from './landmarks';
 import { mergePoses } from './merge-poses';
 import { solveSkeleton } from './skeleton';
+import { getDistance } from '../geometry/vector';
 
 it('mirrors a shared hand target for the left arm', () => {
   const skeleton = solveSkeleton({ position: [0, 94], arms: { target: [30, 130, 25] } });

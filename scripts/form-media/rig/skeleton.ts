@@ -1,10 +1,10 @@
-import type { Basis } from '../geometry/basis';
 import { solveArm, type Arm } from './arm';
 import { DIMENSIONS } from './dimensions';
 import { solveLeg, type Leg } from './leg';
 import { getLimbPose } from './merge-poses';
 import { SIDE_SIGNS, type Pose, type Side } from './pose';
 import { getSpineBasis, solveNeck, solvePelvis } from './spine';
+import type { Basis } from '../geometry/basis';
 
 export interface SideLimbs {
   arm: Arm;

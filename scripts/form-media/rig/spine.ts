@@ -1,7 +1,7 @@
-import { rotateBasis, toWorldPoint, translateBasis, WORLD, type Basis } from '../geometry/basis';
-import { add, clamp, ORIGIN, subtract, toVector, type Vector } from '../geometry/vector';
 import { DIMENSIONS } from './dimensions';
 import type { Pose } from './pose';
+import { rotateBasis, toWorldPoint, translateBasis, WORLD, type Basis } from '../geometry/basis';
+import { add, clamp, ORIGIN, subtract, toVector, type Vector } from '../geometry/vector';
 
 /** The spine bends evenly between these heights above the hip; the pelvis and chest are rigid. */
 const BEND_START = 4;

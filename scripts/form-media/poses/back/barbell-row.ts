@@ -1,10 +1,18 @@
-import { createBeam, createTallSmithMachine } from './machine-parts';
-import { BENT_OVER_ROW } from './row';
-import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { BARBELL, LIGHT_BARBELL, TRAP_BAR } from '../../presets/implements';
-import { createStance, HINGED, PRONE_ON_BENCH } from '../../presets/positions';
+import { compose, type PoseSet } from '../../illustration';
+import { PRONE_ON_BENCH } from '../../presets/benches';
+import { BARBELL, LIGHT_BARBELL, SMITH_MACHINE, TRAP_BAR } from '../../presets/implements';
+import { createBeam } from '../../presets/parts';
+import { createStance, HINGED } from '../../presets/standing';
 
-export const SEAL_ROW: Illustration = compose(PRONE_ON_BENCH, {
+const BENT_OVER_ROW = compose(HINGED, {
+  thumbnail: 'start',
+  rules: ['barOverMidFoot'],
+  base: { arms: { grip: 'pronated' } },
+  start: { arms: { reach: { angle: -7, halfWidth: 28 }, protraction: 3 } },
+  end: { arms: { target: [-2, 84, 28], protraction: -1 } },
+});
+
+export const SEAL_ROW = compose(PRONE_ON_BENCH, {
   view: { yaw: 10, pitch: 10 },
   thumbnail: 'start',
   supports: [
@@ -19,6 +27,7 @@ export const SEAL_ROW: Illustration = compose(PRONE_ON_BENCH, {
 });
 
 export const POSES: PoseSet = {
+  'barbell-row': compose(BENT_OVER_ROW, BARBELL),
   'pendlay-row': compose(BENT_OVER_ROW, BARBELL, {
     base: { position: [-40, 83], torsoPitch: 86 },
     start: { arms: { target: [1, 22.5, 28] } },
@@ -45,7 +54,7 @@ export const POSES: PoseSet = {
     start: { arms: { reach: { angle: -6, halfWidth: 31 }, protraction: 3 } },
     end: { arms: { target: [0, 82, 31], jointDirection: [-1, 1, 0.3] } },
   }),
-  'smith-machine-row': compose(BENT_OVER_ROW, createTallSmithMachine(2), {
+  'smith-machine-row': compose(BENT_OVER_ROW, SMITH_MACHINE, {
     view: { yaw: -44, pitch: 12 },
     base: createStance({ hipX: -33, kneeFlexion: 34, torsoPitch: 56 }),
     start: { arms: { target: [2, 50, 28] } },

@@ -1,6 +1,23 @@
-import { SEATED_ROW } from './row';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { createStance, SEATED } from '../../presets/positions';
+import { SEATED } from '../../presets/benches';
+import { SEATED_ON_FLOOR } from '../../presets/floor';
+import { createStance } from '../../presets/standing';
+
+const SEATED_ROW: Illustration = {
+  view: { yaw: -34, pitch: 8 },
+  thumbnail: 'start',
+  supports: [
+    { type: 'bench', fromX: -36, toX: 30, height: 32 },
+    { type: 'footPlate', length: 34 },
+    { type: 'post', top: [84, 24] },
+  ],
+  base: { position: [0, 42.5], legs: { target: [82, 30], footPitch: -62 } },
+  start: { torsoPitch: 12, arms: { reach: { angle: 70, halfWidth: 8 }, protraction: 3 } },
+  end: {
+    torsoPitch: -6,
+    arms: { onTorso: [18, 24, 10], jointDirection: [-1, -0.3, 0.5], protraction: -2 },
+  },
+};
 
 const ROW_CABLE = { type: 'cable', pulley: [108, 62] } as const;
 
@@ -12,20 +29,8 @@ export const HORIZONTAL_ROW: Illustration = {
   end: { arms: SEATED_ROW.end?.arms },
 };
 
-export const SEATED_ON_FLOOR: Illustration = {
-  base: {
-    position: [0, 11],
-    legs: {
-      angles: [
-        [88, 3],
-        [87, 3],
-      ],
-      plantarFlexion: 5,
-    },
-  },
-};
-
 export const POSES: PoseSet = {
+  'seated-cable-row': compose(SEATED_ROW, { equipment: [{ type: 'cable', pulley: [108, 62] }] }),
   'wide-grip-seated-cable-row': compose(SEATED_ROW, {
     view: { yaw: -60, pitch: 26 },
     equipment: [{ ...ROW_CABLE, attachment: 'latBar' }],

@@ -1,9 +1,12 @@
-import { BAND_UNDER_FEET } from './bands';
 import { SEAL_ROW } from './barbell-row';
-import { createBeam } from './machine-parts';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { poseArms } from '../../presets/arms';
+import { BAND_UNDER_FEET } from '../../presets/bands';
+import { KNEELING_ON_BENCH, PRONE_ON_INCLINE } from '../../presets/benches';
+import { createPlank } from '../../presets/floor';
 import { DUMBBELLS, RIGHT_DUMBBELL } from '../../presets/implements';
-import { createPlank, createStance, HINGED, PRONE_ON_INCLINE } from '../../presets/positions';
+import { createBeam } from '../../presets/parts';
+import { createStance, HINGED } from '../../presets/standing';
 import type { ArmPose } from '../../rig/pose';
 
 const EXTENDED_ARM: ArmPose = { reach: { angle: 0 }, protraction: 3 };
@@ -39,16 +42,17 @@ export const BRACED_SPLIT_HINGE: Illustration = {
 };
 
 export const POSES: PoseSet = {
+  'dumbbell-row': compose(KNEELING_ON_BENCH, ONE_ARM_ROW, RIGHT_DUMBBELL, {
+    end: { rightArm: { angles: [[-112, 10], 2] } },
+  }),
   'bent-over-dumbbell-row': compose(HINGED, TWO_ARM_ROW, DUMBBELLS, {
     view: { yaw: 26, pitch: 16 },
   }),
   'chest-supported-dumbbell-row': compose(PRONE_ON_INCLINE, TWO_ARM_ROW, DUMBBELLS, {
     view: { yaw: -20, pitch: 10 },
-    end: { arms: { angles: [[-82, 16], 4] } },
+    end: poseArms([-82, 16], 4),
   }),
-  'dumbbell-seal-row': compose(SEAL_ROW, TWO_ARM_ROW, DUMBBELLS, {
-    end: { arms: { angles: [[-112, 14], 4] } },
-  }),
+  'dumbbell-seal-row': compose(SEAL_ROW, TWO_ARM_ROW, DUMBBELLS, { end: poseArms([-112, 14], 4) }),
   'kroc-row': compose(BRACED_SPLIT_HINGE, ONE_ARM_ROW, RIGHT_DUMBBELL, {
     supports: [
       { type: 'pad', from: [50, 80, -20], to: [90, 80, -20], hasPost: true },
@@ -81,7 +85,7 @@ export const POSES: PoseSet = {
     ],
     base: createStance({ hipX: -26, kneeFlexion: 24, torsoPitch: 72 }),
     start: { arms: { reach: { angle: 8 } } },
-    end: { arms: { angles: [[-98, 12], -12] } },
+    end: poseArms([-98, 12], -12),
   }),
   'kettlebell-row': compose(BRACED_SPLIT_HINGE, ONE_ARM_ROW, {
     equipment: [{ type: 'kettlebell', side: 'right', axis: [0, -1] }],

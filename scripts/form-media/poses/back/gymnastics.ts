@@ -1,14 +1,12 @@
-import { createBeam } from './machine-parts';
 import { getHangHeight } from './pull-up';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { HANGING, PULL_UP_BAR_HEIGHT as BAR_HEIGHT } from '../../presets/positions';
-import type { LegPose } from '../../rig/pose';
+import { HANGING, PULL_UP_BAR_HEIGHT } from '../../presets/calisthenics';
+import { TUCKED_LEGS } from '../../presets/legs';
+import { createBeam } from '../../presets/parts';
 
 const RING_HEIGHT = 196;
 const LOW_RING_HEIGHT = 140;
 const GRIP_HALF_WIDTH = 26;
-
-export const TUCKED_LEGS: LegPose = { angles: [125, -15], space: 'torso', plantarFlexion: 50 };
 
 function createRingHang(ringHeight: number, strapLength: number): Illustration {
   const anchorHeight = ringHeight + strapLength;
@@ -30,7 +28,7 @@ const BAR_HANG = compose(HANGING, {
   view: { yaw: -14 },
   base: {
     position: [0, getHangHeight(GRIP_HALF_WIDTH)],
-    arms: { target: [0, BAR_HEIGHT, GRIP_HALF_WIDTH] },
+    arms: { target: [0, PULL_UP_BAR_HEIGHT, GRIP_HALF_WIDTH] },
   },
 });
 
@@ -38,7 +36,7 @@ const FRONT_LEVER = compose(BAR_HANG, {
   view: { yaw: 12 },
   rules: ['straightArms'],
   end: {
-    position: [-40, BAR_HEIGHT - 48.5],
+    position: [-40, PULL_UP_BAR_HEIGHT - 48.5],
     torsoPitch: -90,
     arms: { shrug: 0 },
     legs: { angles: [90], plantarFlexion: 60 },
@@ -57,7 +55,7 @@ export const POSES: PoseSet = {
     view: 'back-quarter',
     start: { legs: { angles: [16] } },
     end: {
-      position: [8, BAR_HEIGHT + 62],
+      position: [8, PULL_UP_BAR_HEIGHT + 62],
       torsoPitch: 26,
       arms: { shrug: 0 },
       legs: { angles: [8] },
@@ -76,7 +74,7 @@ export const POSES: PoseSet = {
   'front-lever': FRONT_LEVER,
   'tuck-front-lever': compose(FRONT_LEVER, {
     end: {
-      position: [-27, BAR_HEIGHT - 56.6],
+      position: [-27, PULL_UP_BAR_HEIGHT - 56.6],
       torsoPitch: -98,
       spineFlexion: 14,
       legs: TUCKED_LEGS,

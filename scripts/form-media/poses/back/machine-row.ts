@@ -1,21 +1,10 @@
 import { HORIZONTAL_ROW } from './cable-row';
-import { createBeam, createGripBar, createLandmine, createLeverArms } from './machine-parts';
-import { PULLDOWN } from './vertical-pull';
-import type { Equipment } from '../../equipment/build-equipment';
+import { PULLDOWN } from './pulldown';
 import { compose, type PoseSet } from '../../illustration';
-import { SEATED } from '../../presets/positions';
-
-export const SEAT_AND_CHEST_PAD: Equipment[] = [
-  { type: 'seat', backLength: 0 },
-  {
-    type: 'bodyPad',
-    at: { segment: 'torso', face: 'front', distance: 36 },
-    length: 28,
-    width: 22,
-    hasPost: true,
-  },
-  createBeam([0, 2.5], [80, 2.5]),
-];
+import { SEATED } from '../../presets/benches';
+import { locateFromHand } from '../../presets/locations';
+import { createLandmine, createLeverArms, SEAT_AND_CHEST_PAD } from '../../presets/machine-parts';
+import { createBar, createBeam, mirrorItem } from '../../presets/parts';
 
 const CHEST_SUPPORTED_ROW = compose(SEATED, HORIZONTAL_ROW, {
   view: { yaw: -16, pitch: 8 },
@@ -79,14 +68,13 @@ export const POSES: PoseSet = {
     ],
     equipment: [
       ...createLandmine([-44, 6, 0], { start: [54, 49, 0], end: [38, 76, 0] }, 44),
-      {
-        ...createGripBar(
-          { landmark: 'hand', offset: [0, 0, 8] },
+      mirrorItem(
+        createBar(
+          locateFromHand(0, 0, 8),
           { landmark: 'hand', z: 20 },
           { landmark: 'hand', offset: [4, -12], z: 0 },
         ),
-        side: 'both',
-      },
+      ),
     ],
     base: {
       position: [0, 91],

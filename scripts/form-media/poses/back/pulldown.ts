@@ -1,11 +1,22 @@
-import { createAnchoredBand } from './bands';
-import { createBeam, createLeverArms } from './machine-parts';
-import { PULLDOWN } from './vertical-pull';
 import type { Equipment } from '../../equipment/build-equipment';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
 import { HANDS_ON_HIPS } from '../../presets/arms';
-import { KNEELING } from '../../presets/positions';
+import { createAnchoredBand } from '../../presets/bands';
+import { SEATED } from '../../presets/benches';
+import { KNEELING } from '../../presets/floor';
+import { locateFromHand } from '../../presets/locations';
+import { createLeverArms, THIGH_RESTRAINT } from '../../presets/machine-parts';
+import { createBar, createBeam, mirrorItem } from '../../presets/parts';
 import type { ArmPose } from '../../rig/pose';
+
+export const PULLDOWN = compose(SEATED, {
+  view: 'back-quarter',
+  supports: [{ type: 'seat', backLength: 0 }, ...THIGH_RESTRAINT],
+  equipment: [{ type: 'cable', pulley: [12, 184], attachment: 'latBar', towerTop: [104, 190] }],
+  base: { arms: { grip: 'pronated', distalAngle: 175 } },
+  start: { torsoPitch: -4, arms: { reach: { angle: 168, halfWidth: 38 }, shrug: 3 } },
+  end: { torsoPitch: -14, arms: { onTorso: [15, 49, 38], shrug: -1 } },
+});
 
 const SEAT_AND_THIGH_PAD = PULLDOWN.supports ?? [];
 const HIGH_CABLE = { type: 'cable', pulley: [18, 202], towerTop: [104, 208] } as const;
@@ -23,9 +34,10 @@ function createPulldown(halfWidth: number, grip: ArmPose['grip'], cable: Equipme
 const NARROW_GRIP_VIEW: Illustration = { view: { yaw: -32, pitch: 8 } };
 
 export const POSES: PoseSet = {
+  'lat-pulldown': compose(PULLDOWN, { view: 'back', thumbnail: 'start', framing: 'upperBody' }),
   'wide-grip-lat-pulldown': compose(
     createPulldown(50, 'pronated', { ...HIGH_CABLE, attachment: 'latBar' }),
-    { view: { yaw: -58, pitch: 10 } },
+    { view: 'back', framing: 'upperBody' },
   ),
   'close-grip-lat-pulldown': compose(createPulldown(8, 'neutral', HIGH_CABLE), NARROW_GRIP_VIEW, {
     end: { torsoPitch: -18, arms: { onTorso: [22, 43, 8], distalAngle: [150, -25] } },
@@ -40,19 +52,15 @@ export const POSES: PoseSet = {
     {
       equipment: [
         { ...HIGH_CABLE, attachment: 'none' },
-        {
-          type: 'beam',
-          points: [
+        mirrorItem(
+          createBar(
             { landmark: 'hand', z: 0 },
             { landmark: 'hand', z: 14 },
-            { landmark: 'hand', offset: [11, 0] },
-            { landmark: 'hand', offset: [-11, 0] },
+            locateFromHand(11, 0),
+            locateFromHand(-11, 0),
             { landmark: 'hand', z: 14 },
-          ],
-          width: 3,
-          tone: 'light',
-          side: 'both',
-        },
+          ),
+        ),
       ],
       end: { arms: { onTorso: [20, 51, 27] } },
     },

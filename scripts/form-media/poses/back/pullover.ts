@@ -1,8 +1,10 @@
-import { createAnchoredBand } from './bands';
-import { createBeam, createGripBar } from './machine-parts';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { poseArms } from '../../presets/arms';
+import { createAnchoredBand } from '../../presets/bands';
+import { createInclineBench, SUPINE_ON_BENCH } from '../../presets/benches';
 import { LIGHT_BARBELL } from '../../presets/implements';
-import { createInclineBench, createStance, SUPINE_ON_BENCH } from '../../presets/positions';
+import { createBar, createBeam } from '../../presets/parts';
+import { createStance } from '../../presets/standing';
 
 const STRAIGHT_ARM_PULLDOWN: Illustration = {
   view: { yaw: -33, pitch: 10 },
@@ -33,7 +35,7 @@ export const POSES: PoseSet = {
       { type: 'roller', at: ELBOW_PAD, radius: 5, width: 16, side: 'both' },
       { type: 'lever', pivot: SHOULDER_PIVOT, to: ELBOW_PAD, side: 'left' },
       { type: 'roller', at: SHOULDER_PIVOT, radius: 22, width: 3 },
-      createGripBar(
+      createBar(
         { ...ELBOW_PAD, z: -36 },
         { landmark: 'hand', z: -36 },
         { landmark: 'hand', z: 34 },
@@ -42,13 +44,13 @@ export const POSES: PoseSet = {
       { type: 'weightStack', x: -76, z: -16, height: 160 },
     ],
     base: { arms: { grip: 'pronated' } },
-    start: { arms: { angles: [[148, 6], 212] } },
-    end: { arms: { angles: [[14, 6], 82] } },
+    start: poseArms([148, 6], 212),
+    end: poseArms([14, 6], 82),
   }),
   'barbell-pullover': compose(SUPINE_ON_BENCH, LIGHT_BARBELL, {
     supports: [{ type: 'bench', fromX: -76, toX: 14 }],
     base: { arms: { grip: 'pronated' } },
-    start: { arms: { angles: [140, 205] } },
+    start: poseArms(140, 205),
     end: { arms: { angles: [240, 305], shrug: 2 } },
   }),
 };

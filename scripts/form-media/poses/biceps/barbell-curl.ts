@@ -1,10 +1,8 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { poseArms } from '../../presets/arms';
+import { STANDING_CURL } from '../../presets/curls';
 import { BARBELL, EZ_BAR, LIGHT_BARBELL } from '../../presets/implements';
-import { createStance, STANDING } from '../../presets/positions';
-import { CURL } from '../arms/curl';
-import { poseArms } from '../chest/arm-poses';
-
-export const STANDING_CURL: Illustration = compose(STANDING, CURL);
+import { createStance } from '../../presets/standing';
 
 /** Returns a standing curl whose forearms tilt inward by `degrees`, which narrows the grip. */
 export function createNarrowCurl(degrees: number): Illustration {
@@ -17,12 +15,20 @@ export function createNarrowCurl(degrees: number): Illustration {
 const GRIP_WIDTH_VIEW: Illustration = { view: { yaw: 70, pitch: 8 } };
 
 export const POSES: PoseSet = {
-  'ez-bar-curl': compose(createNarrowCurl(-4), EZ_BAR, { view: { yaw: 62, pitch: 8 } }),
+  'barbell-curl': compose(STANDING_CURL, LIGHT_BARBELL, { view: 'side', framing: 'upperBody' }),
+  'ez-bar-curl': compose(createNarrowCurl(-4), EZ_BAR, {
+    view: { yaw: 80, pitch: 4 },
+    thumbnail: 'start',
+    framing: 'upperBody',
+  }),
   'wide-grip-barbell-curl': compose(STANDING_CURL, LIGHT_BARBELL, GRIP_WIDTH_VIEW, {
     start: poseArms([5, 9], [20, 23]),
     end: poseArms([13, 9], [140, 23]),
   }),
-  'close-grip-ez-bar-curl': compose(createNarrowCurl(13), EZ_BAR, GRIP_WIDTH_VIEW),
+  'close-grip-ez-bar-curl': compose(createNarrowCurl(13), EZ_BAR, GRIP_WIDTH_VIEW, {
+    thumbnail: 'start',
+    framing: 'upperBody',
+  }),
   'strict-curl': compose(STANDING_CURL, EZ_BAR, {
     view: 'side',
     supports: [{ type: 'wall', x: -33 }],
@@ -44,8 +50,12 @@ export const POSES: PoseSet = {
   }),
   'drag-curl': compose(STANDING_CURL, LIGHT_BARBELL, {
     view: 'side',
+    framing: 'upperBody',
     rules: [],
     end: poseArms([-32, 6], [102, 6]),
   }),
-  'barbell-21s': compose(STANDING_CURL, LIGHT_BARBELL, { end: poseArms([6, 6], [88, 6]) }),
+  'barbell-21s': compose(STANDING_CURL, LIGHT_BARBELL, {
+    framing: 'upperBody',
+    end: poseArms([6, 6], [88, 6]),
+  }),
 };

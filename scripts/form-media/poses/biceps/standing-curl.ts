@@ -1,8 +1,11 @@
-import { createNarrowCurl, STANDING_CURL } from './barbell-curl';
+import { createNarrowCurl } from './barbell-curl';
 import { compose, type PoseSet } from '../../illustration';
+import { NEUTRAL_GRIP, poseArms } from '../../presets/arms';
+import { BAND_UNDER_FEET } from '../../presets/bands';
+import { STANDING_CURL } from '../../presets/curls';
 import { DUMBBELLS } from '../../presets/implements';
+import { locateFromHand } from '../../presets/locations';
 import type { ArmPose } from '../../rig/pose';
-import { NEUTRAL_GRIP } from '../chest/arm-poses';
 
 const HANGING_ARM: ArmPose = {
   angles: [
@@ -13,19 +16,27 @@ const HANGING_ARM: ArmPose = {
 };
 
 const ALTERNATING_CURL = compose(STANDING_CURL, DUMBBELLS, {
-  thumbnail: 'end',
   base: { leftArm: HANGING_ARM },
   start: { arms: HANGING_ARM },
 });
 
-const BAND_CURL = compose(STANDING_CURL, {
-  equipment: [{ type: 'band', points: [[2, 1], [2, 1, 21], 'hand'], side: 'both' }],
-});
+const BAND_CURL = compose(STANDING_CURL, { equipment: [BAND_UNDER_FEET] });
 
 export const POSES: PoseSet = {
-  'alternating-dumbbell-curl': compose(ALTERNATING_CURL, { view: { yaw: 58, pitch: 8 } }),
+  'dumbbell-curl': compose(STANDING_CURL, DUMBBELLS, { view: 'side', framing: 'upperBody' }),
+  'hammer-curl': compose(STANDING_CURL, DUMBBELLS, {
+    view: 'side',
+    framing: 'upperBody',
+    base: { arms: { grip: 'neutral' } },
+    end: poseArms([13, 6], [125, 6]),
+  }),
+  'alternating-dumbbell-curl': compose(ALTERNATING_CURL, {
+    view: { yaw: 58, pitch: 8 },
+    framing: 'upperBody',
+  }),
   'cross-body-hammer-curl': compose(ALTERNATING_CURL, {
     view: { yaw: 62, pitch: 8 },
+    framing: 'upperBody',
     rules: [],
     end: {
       arms: {
@@ -38,6 +49,8 @@ export const POSES: PoseSet = {
     },
   }),
   'zottman-curl': compose(STANDING_CURL, DUMBBELLS, {
+    view: { yaw: 22, pitch: 4 },
+    framing: 'upperBody',
     end: {
       arms: {
         angles: [
@@ -51,7 +64,8 @@ export const POSES: PoseSet = {
   }),
   'waiter-curl': compose(STANDING_CURL, {
     view: { yaw: 36, pitch: 6 },
-    equipment: [{ type: 'dumbbell', at: { landmark: 'hand', offset: [1, -7] }, axis: [0, 1] }],
+    framing: 'upperBody',
+    equipment: [{ type: 'dumbbell', at: locateFromHand(1, -7), axis: [0, 1] }],
     base: { arms: { hand: 'open' } },
     start: {
       arms: {
@@ -73,18 +87,15 @@ export const POSES: PoseSet = {
     },
   }),
   'kettlebell-curl': compose(createNarrowCurl(16), NEUTRAL_GRIP, {
-    equipment: [{ type: 'kettlebell', at: { landmark: 'hand', offset: [0, 4] }, axis: [0.15, -1] }],
+    framing: 'upperBody',
+    equipment: [{ type: 'kettlebell', at: locateFromHand(0, 4), axis: [0.15, -1] }],
   }),
   'band-biceps-curl': compose(BAND_CURL, { supports: [{ type: 'handles', length: 14 }] }),
   'band-hammer-curl': compose(BAND_CURL, NEUTRAL_GRIP, {
     supports: [
       {
         type: 'band',
-        points: [
-          'hand',
-          { landmark: 'hand', offset: [4, 7, -4] },
-          { landmark: 'hand', offset: [6, 9], z: 0 },
-        ],
+        points: ['hand', locateFromHand(4, 7, -4), { landmark: 'hand', offset: [6, 9], z: 0 }],
         side: 'both',
       },
     ],

@@ -1,13 +1,9 @@
-import type { Location } from '../../equipment/locations';
+import { CALF_RAISE_ON_STEP } from './standing-calf-raise';
 import { compose, type PoseSet } from '../../illustration';
-import { CALF_RAISE_ON_STEP } from '../legs/calf-raise';
-import { LEG_PRESS } from '../legs/leg-machines';
-import { SELECTORIZED_SEAT } from '../quads/leg-press';
-import { HACK_SQUAT, SQUAT_CARRIAGE } from '../quads/machine-squat';
-
-function locateFromToes(x: number, y: number, z = 0): Location {
-  return { landmark: 'toes', offset: [x, y], z };
-}
+import { LEG_PRESS, SELECTORIZED_SEAT } from '../../presets/leg-machines';
+import { locateFromToes } from '../../presets/locations';
+import { createBeam } from '../../presets/parts';
+import { HACK_SQUAT, SQUAT_CARRIAGE } from '../../presets/squat-machines';
 
 const PELVIS_PAD = { segment: 'torso', face: 'back', distance: 7 } as const;
 const ANKLE_PIVOT = { landmark: 'ankle', offset: [2, -2], z: 22 } as const;
@@ -27,13 +23,7 @@ export const POSES: PoseSet = {
         ],
         tone: 'light',
       },
-      {
-        type: 'beam',
-        points: [
-          [-6, 3, -8],
-          [118, 127, -8],
-        ],
-      },
+      createBeam([-6, 3, -8], [118, 127, -8]),
       { type: 'post', top: [104, 113, -8] },
     ],
     start: { legs: { target: [52.5, 117, 12], heelRaise: -18 } },
@@ -44,13 +34,7 @@ export const POSES: PoseSet = {
       { type: 'footPlate', length: 30, width: 40 },
       { type: 'lever', pivot: ANKLE_PIVOT, to: locateFromToes(4, -2) },
       { type: 'post', top: ANKLE_PIVOT },
-      {
-        type: 'beam',
-        points: [
-          [0, 2.5],
-          [84, 2.5],
-        ],
-      },
+      createBeam([0, 2.5], [84, 2.5]),
     ],
     base: { legs: { angles: [88, 78] } },
     start: { legs: { plantarFlexion: -22 } },

@@ -1,6 +1,8 @@
+import { CALF_RAISE_ON_STEP } from './standing-calf-raise';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { SEATED_HIP_HEIGHT } from '../../presets/positions';
-import { CALF_RAISE_ON_STEP } from '../legs/calf-raise';
+import { SEATED_HIP_HEIGHT } from '../../presets/benches';
+import { locateFromHand } from '../../presets/locations';
+import { createBar, createBeam, mirrorItem } from '../../presets/parts';
 
 const KNEE_TOP = { segment: 'thigh', face: 'front', distance: 37 } as const;
 const WEIGHT_HORN = { landmark: 'knee', offset: [42, -12] } as const;
@@ -17,13 +19,7 @@ export const POSES: PoseSet = {
     supports: [
       FOOT_BLOCK,
       { type: 'seat', backLength: 0, seatLength: 32 },
-      {
-        type: 'beam',
-        points: [
-          [-44, 2.5],
-          [10, 2.5],
-        ],
-      },
+      createBeam([-44, 2.5], [10, 2.5]),
     ],
     equipment: [
       { type: 'bodyPad', at: KNEE_TOP, length: 18, width: 44 },
@@ -37,16 +33,7 @@ export const POSES: PoseSet = {
         ],
         width: 4,
       },
-      {
-        type: 'beam',
-        points: [
-          { ...KNEE_TOP, gap: 5 },
-          { landmark: 'hand', offset: [0, 6] },
-        ],
-        width: 3.2,
-        tone: 'light',
-        side: 'both',
-      },
+      mirrorItem(createBar({ ...KNEE_TOP, gap: 5 }, locateFromHand(0, 6))),
       { type: 'plate', at: { ...WEIGHT_HORN, z: -6 }, axis: [0, 0, 1] },
     ],
     start: { arms: { target: [-8, 77, 14] } },

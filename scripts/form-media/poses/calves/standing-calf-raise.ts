@@ -1,12 +1,42 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { BAR_ON_BACK } from '../../presets/implements';
-import { CALF_RAISE_ON_STEP, POSES as MACHINE_POSES } from '../legs/calf-raise';
 import {
+  BAR_ON_BACK,
   BODYWEIGHT,
-  createPowerRack,
-  createSmithMachine,
   DUMBBELLS_AT_SIDES,
-} from '../quads/lower-body-presets';
+  SMITH_MACHINE,
+} from '../../presets/implements';
+import { createPowerRack } from '../../presets/machine-parts';
+
+export const CALF_RAISE_ON_STEP: Illustration = {
+  supports: [{ type: 'box', fromX: 3, toX: 28, height: 12 }],
+  base: { legs: { target: [0, 12, 11] } },
+  start: { position: [-5, 101.8], legs: { heelRaise: -18 } },
+  end: { position: [0, 114], legs: { heelRaise: 42 } },
+};
+
+const MACHINE_CALF_RAISE = compose(CALF_RAISE_ON_STEP, {
+  equipment: [
+    {
+      type: 'beam',
+      points: [
+        { landmark: 'shoulder', offset: [-6, 8, -4] },
+        { landmark: 'shoulder', offset: [9, 8, -4] },
+      ],
+      width: 7,
+      tone: 'light',
+      side: 'both',
+    },
+    {
+      type: 'lever',
+      pivot: [58, 148, 15],
+      to: { landmark: 'shoulder', offset: [9, 8, -4] },
+      side: 'both',
+    },
+    { type: 'weightStack', x: 74, height: 165 },
+  ],
+  base: { arms: { onTorso: [24, 53, 17] } },
+  end: { position: [-1, 114], arms: { onTorso: [24, 51, 17] } },
+});
 
 const CALF_RAISE_ON_FLOOR: Illustration = {
   base: { legs: { target: [0, 0, 11] } },
@@ -20,7 +50,8 @@ const ON_RIGHT_LEG: Illustration = {
 };
 
 export const POSES: PoseSet = {
-  'smith-machine-calf-raise': compose(CALF_RAISE_ON_STEP, BAR_ON_BACK, createSmithMachine(42), {
+  'standing-calf-raise': MACHINE_CALF_RAISE,
+  'smith-machine-calf-raise': compose(CALF_RAISE_ON_STEP, BAR_ON_BACK, SMITH_MACHINE, {
     base: { torsoPitch: 6 },
     start: { position: [-3, 101.8] },
     end: { position: [-3, 114] },
@@ -44,10 +75,7 @@ export const POSES: PoseSet = {
     equipment: [{ type: 'post', top: [40, 165, -24] }],
     base: { leftArm: { target: [39, 134, -21] } },
   }),
-  'single-leg-machine-calf-raise': compose(
-    { ...MACHINE_POSES['standing-calf-raise'] },
-    ON_RIGHT_LEG,
-  ),
+  'single-leg-machine-calf-raise': compose(MACHINE_CALF_RAISE, ON_RIGHT_LEG),
   'pogo-jump': compose(CALF_RAISE_ON_FLOOR, {
     start: {
       position: [-5, 94],

@@ -1,5 +1,7 @@
 import { compose, type PoseSet } from '../../illustration';
-import { SEATED } from '../../presets/positions';
+import { SEATED } from '../../presets/benches';
+import { locateFromToes } from '../../presets/locations';
+import { createBar } from '../../presets/parts';
 
 export const POSES: PoseSet = {
   'tibialis-raise': {
@@ -12,21 +14,15 @@ export const POSES: PoseSet = {
     view: { yaw: 20, pitch: 10 },
     supports: [{ type: 'bench', fromX: -42, toX: 68 }],
     equipment: [
-      { type: 'roller', at: { landmark: 'toes', offset: [-7, 0] }, radius: 3.5, width: 34 },
+      { type: 'roller', at: locateFromToes(-7, 0), radius: 3.5, width: 34 },
       { type: 'roller', at: { landmark: 'ankle', offset: [0, -7] }, radius: 3.5, width: 34 },
+      createBar({ landmark: 'ankle', offset: [0, -7] }, 'sole', {
+        landmark: 'toes',
+        offset: [-7, 0],
+      }),
       {
         type: 'beam',
-        points: [
-          { landmark: 'ankle', offset: [0, -7] },
-          'sole',
-          { landmark: 'toes', offset: [-7, 0] },
-        ],
-        width: 3.2,
-        tone: 'light',
-      },
-      {
-        type: 'beam',
-        points: ['sole', { landmark: 'toes', offset: [14, -16] }],
+        points: ['sole', locateFromToes(14, -16)],
         width: 4,
         tone: 'light',
         onlyIn: 'start',
@@ -40,7 +36,7 @@ export const POSES: PoseSet = {
       },
       {
         type: 'beam',
-        points: ['sole', { landmark: 'toes', offset: [22, 0] }],
+        points: ['sole', locateFromToes(22, 0)],
         width: 4,
         tone: 'light',
         onlyIn: 'end',

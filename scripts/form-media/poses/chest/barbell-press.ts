@@ -1,74 +1,41 @@
-import { NEUTRAL_GRIP, poseArms } from './arm-poses';
-import { FLAT_PRESS } from './bench-press';
 import type { Equipment } from '../../equipment/build-equipment';
 import type { Location } from '../../equipment/locations';
 import { compose, reverseFrames, type Illustration, type PoseSet } from '../../illustration';
-import { BARBELL, SMITH_BAR } from '../../presets/implements';
+import { NEUTRAL_GRIP, poseArms } from '../../presets/arms';
+import { createInclineBench, SUPINE_ON_DECLINE, SUPINE_ON_INCLINE } from '../../presets/benches';
+import { SUPINE_ON_FLOOR } from '../../presets/floor';
+import { BARBELL } from '../../presets/implements';
+import { createBar, mirrorItem } from '../../presets/parts';
 import {
-  createInclineBench,
-  SUPINE_ON_DECLINE,
-  SUPINE_ON_FLOOR,
-  SUPINE_ON_INCLINE,
-} from '../../presets/positions';
+  createPress,
+  createRackedBarbell,
+  createSmithLockout,
+  FLAT_PRESS,
+} from '../../presets/presses';
 
 /** Looks from behind the head of a supine figure, which shows the grip and the elbow flare. */
 const GRIP_VIEW: Illustration = { view: { yaw: -58, pitch: 30 } };
-
-/** Returns a flat press from lockout to a bar position in `onTorso` coordinates. */
-export function createPress(forward: number, up: number, halfWidth: number): Illustration {
-  return compose(FLAT_PRESS, {
-    start: { arms: { reach: { angle: 179, halfWidth } } },
-    end: { arms: { onTorso: [forward, up, halfWidth] } },
-  });
-}
-
-export function createRackedBarbell(hookHeight: number, ...accessories: Equipment[]): Illustration {
-  return { equipment: [{ type: 'barbell' }, { type: 'rack', x: -80, hookHeight }, ...accessories] };
-}
-
-/** Returns a Smith bar whose lockout swing `angle` puts it directly above the bottom position. */
-export function createSmithLockout(angle: number, halfWidth = 38): Illustration {
-  return compose(SMITH_BAR, {
-    view: { yaw: 56, pitch: 28 },
-    equipment: [{ type: 'smithBar', plateRadius: 18 }],
-    start: { arms: { reach: { angle, halfWidth } } },
-  });
-}
 
 function createSafetyPin(height: number, z: number, postHeight = height): Equipment[] {
   return [
     { type: 'post', top: [-78, postHeight, z] },
     { type: 'post', top: [-6, postHeight, z] },
-    {
-      type: 'beam',
-      points: [
-        [-85, height, z],
-        [1, height, z],
-      ],
-      width: 3.6,
-      tone: 'light',
-    },
+    createBar([-85, height, z], [1, height, z]),
   ];
 }
 
 function createSwissBar(): Equipment[] {
   const getPoint = (x: number, z: number): Location => ({ landmark: 'hand', offset: [x, 0], z });
-  const createTube = (...points: Location[]): Equipment => ({
-    type: 'beam',
-    points,
-    width: 3.2,
-    tone: 'light',
-    side: 'both',
-  });
-  return [
-    createTube(getPoint(-10, 0), getPoint(-10, 46), getPoint(10, 46), getPoint(10, 0)),
-    ...[11, 24, 35].map((z) => createTube(getPoint(-10, z), getPoint(10, z))),
-    createTube(getPoint(0, 46), getPoint(0, 80)),
-    { type: 'plate', at: getPoint(0, 66), axis: [0, 0, 1], side: 'both' },
+  const rightHalf: Equipment[] = [
+    createBar(getPoint(-10, 0), getPoint(-10, 46), getPoint(10, 46), getPoint(10, 0)),
+    ...[11, 24, 35].map((z) => createBar(getPoint(-10, z), getPoint(10, z))),
+    createBar(getPoint(0, 46), getPoint(0, 80)),
+    { type: 'plate', at: getPoint(0, 66), axis: [0, 0, 1] },
   ];
+  return rightHalf.map(mirrorItem);
 }
 
-export const FLOOR_PRESS: Illustration = compose(FLAT_PRESS, SUPINE_ON_FLOOR, {
+export const FLOOR_PRESS = compose(FLAT_PRESS, SUPINE_ON_FLOOR, {
   supports: [],
   end: poseArms([77, 37], 180),
 });
@@ -81,6 +48,9 @@ const RACKED_BARBELL = createRackedBarbell(102);
 const WIDE_GRIP: Illustration = { view: { yaw: -70, pitch: 30 }, rules: [] };
 
 export const POSES: PoseSet = {
+  'barbell-bench-press': compose(FLAT_PRESS, {
+    equipment: [{ type: 'barbell' }, { type: 'rack', x: -80, hookHeight: 102 }],
+  }),
   'incline-barbell-bench-press': compose(INCLINE_BAR_PRESS, createRackedBarbell(128)),
   'decline-barbell-bench-press': compose(DECLINE_PRESS, RACKED_BARBELL),
   'wide-grip-bench-press': compose(createPress(17, 39, 51), BARBELL, WIDE_GRIP),

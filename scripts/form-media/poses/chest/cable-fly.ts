@@ -1,30 +1,28 @@
-import { isolateRightArm, poseArms } from './arm-poses';
 import { SUPINE_FLY, UPWARD_FLY } from './dumbbell-fly';
 import { UPRIGHT_FLY } from './machine-fly';
-import type { Point } from '../../geometry/vector';
-import { compose, reverseFrames, type Illustration, type PoseSet } from '../../illustration';
-import {
-  SEATED_WITH_BACKREST,
-  SPLIT_STANCE,
-  STANDING,
-  SUPINE_ON_BENCH,
-  SUPINE_ON_INCLINE,
-} from '../../presets/positions';
-
-/** Returns a cable to each hand; `pulley` is the right one's and is mirrored for the left. */
-export function createCablePair(pulley: Point, towerTop?: Point): Illustration {
-  return { equipment: [{ type: 'cable', pulley, towerTop, side: 'both' }] };
-}
-
-/** Left foot forward, so that the legs do not overlap in a front-quarter view. */
-export const LEFT_SPLIT_STANCE: Illustration = compose(SPLIT_STANCE, {
-  base: {
-    rightLeg: SPLIT_STANCE.base?.leftLeg,
-    leftLeg: { ...SPLIT_STANCE.base?.rightLeg, heelRaise: 0 },
-  },
-});
+import { compose, reverseFrames, type PoseSet } from '../../illustration';
+import { isolateRightArm, poseArms } from '../../presets/arms';
+import { SEATED_WITH_BACKREST, SUPINE_ON_BENCH, SUPINE_ON_INCLINE } from '../../presets/benches';
+import { locateFromHand } from '../../presets/locations';
+import { createCablePair } from '../../presets/machine-parts';
+import { LEFT_SPLIT_STANCE, SPLIT_STANCE, STANDING } from '../../presets/standing';
 
 export const POSES: PoseSet = {
+  'cable-fly': compose(SPLIT_STANCE, createCablePair([-30, 160, 92]), {
+    view: 'front',
+    thumbnail: 'start',
+    base: { torsoPitch: 12 },
+    start: {
+      arms: {
+        angles: [
+          [0, 78],
+          [80, 55],
+        ],
+        thumbDirection: [0, 1, 0],
+      },
+    },
+    end: poseArms([52, 8], [68, -32]),
+  }),
   'cable-crossover': compose(SPLIT_STANCE, createCablePair([-4, 200, 86]), {
     view: 'front',
     thumbnail: 'start',
@@ -49,19 +47,13 @@ export const POSES: PoseSet = {
     SUPINE_ON_INCLINE,
     reverseFrames(SUPINE_FLY),
     createCablePair([-42, 14, 86]),
-    {
-      view: { yaw: 66, pitch: 14 },
-      thumbnail: 'start',
-    },
+    { view: { yaw: 76, pitch: 14 }, thumbnail: 'start' },
   ),
   'lying-cable-fly': compose(
     SUPINE_ON_BENCH,
     reverseFrames(SUPINE_FLY),
     createCablePair([-48, 14, 88]),
-    {
-      view: { yaw: -64, pitch: 26 },
-      thumbnail: 'start',
-    },
+    { view: { yaw: -78, pitch: 36 }, thumbnail: 'start' },
   ),
   'seated-cable-fly': compose(SEATED_WITH_BACKREST, UPRIGHT_FLY, createCablePair([-48, 102, 88]), {
     view: { yaw: 86, pitch: 14 },
@@ -82,7 +74,7 @@ export const POSES: PoseSet = {
           [-70, 128],
           { landmark: 'shoulder', offset: [0, -8, 9] },
           { landmark: 'elbow', offset: [0, 0, 7] },
-          { landmark: 'hand', offset: [0, 0, 4] },
+          locateFromHand(0, 0, 4),
         ],
         side: 'both',
         onlyIn: 'end',

@@ -1,9 +1,10 @@
-import { isolateRightArm } from './arm-poses';
-import { INCLINE_PRESS } from './bench-press';
-import { createCablePair, LEFT_SPLIT_STANCE } from './cable-fly';
-import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { INCLINE_PRESS } from './dumbbell-press';
+import { compose, type PoseSet } from '../../illustration';
+import { isolateRightArm } from '../../presets/arms';
+import { createCablePair } from '../../presets/machine-parts';
+import { LEFT_SPLIT_STANCE } from '../../presets/standing';
 
-const STANDING_PRESS: Illustration = compose(LEFT_SPLIT_STANCE, {
+const STANDING_PRESS = compose(LEFT_SPLIT_STANCE, {
   view: { yaw: 34, pitch: 8 },
   base: { torsoPitch: 10, arms: { grip: 'pronated', distalAngle: 92 } },
   start: { arms: { onTorso: [18, 40, 31] } },
@@ -11,7 +12,9 @@ const STANDING_PRESS: Illustration = compose(LEFT_SPLIT_STANCE, {
 });
 
 export const POSES: PoseSet = {
-  'cable-chest-press': compose(STANDING_PRESS, createCablePair([-62, 132, 42], [-86, 180, 42])),
+  'cable-chest-press': compose(STANDING_PRESS, createCablePair([-62, 132, 42], [-86, 180, 42]), {
+    framing: 'scene',
+  }),
   'incline-cable-press': compose(INCLINE_PRESS, createCablePair([-30, 14, 72]), {
     view: { yaw: 66, pitch: 12 },
     end: { arms: { reach: { angle: 174, halfWidth: 12 } } },

@@ -1,13 +1,9 @@
-import { poseArms } from './arm-poses';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { poseArms } from '../../presets/arms';
+import { createInclineBench, SUPINE_ON_BENCH, SUPINE_ON_DECLINE } from '../../presets/benches';
+import { SUPINE_ON_FLOOR } from '../../presets/floor';
 import { DUMBBELLS } from '../../presets/implements';
-import {
-  createInclineBench,
-  STANDING,
-  SUPINE_ON_BENCH,
-  SUPINE_ON_DECLINE,
-  SUPINE_ON_FLOOR,
-} from '../../presets/positions';
+import { STANDING } from '../../presets/standing';
 
 export const SUPINE_FLY: Illustration = {
   base: { arms: { thumbDirection: [-1, 0, 0] } },
@@ -23,6 +19,9 @@ export const UPWARD_FLY: Illustration = {
 };
 
 export const POSES: PoseSet = {
+  'dumbbell-fly': compose(SUPINE_ON_BENCH, SUPINE_FLY, DUMBBELLS, {
+    view: { yaw: -80, pitch: 38 },
+  }),
   'incline-dumbbell-fly': compose(createInclineBench(30), SUPINE_FLY, DUMBBELLS, {
     view: { yaw: 60, pitch: 16 },
   }),

@@ -1,15 +1,29 @@
-import { isolateRightArm, NEUTRAL_GRIP } from './arm-poses';
-import { createPress, FLOOR_PRESS } from './barbell-press';
-import { compose, reverseFrames, type Illustration, type PoseSet } from '../../illustration';
+import { FLOOR_PRESS } from './barbell-press';
+import { compose, reverseFrames, type PoseSet } from '../../illustration';
+import { isolateRightArm, NEUTRAL_GRIP } from '../../presets/arms';
+import { SUPINE_ON_DECLINE, SUPINE_ON_INCLINE } from '../../presets/benches';
 import { DUMBBELLS, RIGHT_DUMBBELL } from '../../presets/implements';
-import { SUPINE_ON_DECLINE } from '../../presets/positions';
+import { createPress, FLAT_PRESS } from '../../presets/presses';
 
-const DUMBBELL_LOCKOUT: Illustration = compose(DUMBBELLS, {
+export const INCLINE_PRESS = compose(SUPINE_ON_INCLINE, {
+  rules: ['verticalForearm'],
+  base: { arms: { grip: 'pronated', distalAngle: 180 } },
+  start: { arms: { target: [-28, 97, 40] } },
+  end: { arms: { reach: { angle: 178, halfWidth: 24 } } },
+});
+
+const DUMBBELL_LOCKOUT = compose(DUMBBELLS, {
   view: { yaw: -34, pitch: 24 },
   start: { arms: { reach: { angle: 179, halfWidth: 22 } } },
 });
 
 export const POSES: PoseSet = {
+  'dumbbell-bench-press': compose(FLAT_PRESS, DUMBBELLS, {
+    view: { yaw: 14, pitch: 8 },
+    start: { arms: { reach: { angle: 179, halfWidth: 22 } } },
+    end: { arms: { target: [-36, 77, 42] } },
+  }),
+  'incline-dumbbell-press': compose(INCLINE_PRESS, DUMBBELLS, { view: 'side' }),
   'decline-dumbbell-press': reverseFrames(
     compose(createPress(21, 30, 41), SUPINE_ON_DECLINE, DUMBBELL_LOCKOUT, {
       view: { yaw: -32, pitch: 12 },

@@ -1,8 +1,10 @@
-import { poseArms } from './arm-poses';
 import type { Equipment } from '../../equipment/build-equipment';
 import type { Location } from '../../equipment/locations';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { SEATED_WITH_BACKREST } from '../../presets/positions';
+import { poseArms } from '../../presets/arms';
+import { SEATED_WITH_BACKREST } from '../../presets/benches';
+import { locateFromHand } from '../../presets/locations';
+import { createBar, createBeam, mirrorItem } from '../../presets/parts';
 
 const FRAME_HEIGHT = 160;
 const PIVOT = [-8, FRAME_HEIGHT - 4, 19] as const;
@@ -15,16 +17,9 @@ function createFlyMachine(armPath: Location[], contact: Equipment): Illustration
     thumbnail: 'start',
     equipment: [
       contact,
-      { type: 'beam', points: [PIVOT, ...armPath], width: 3.6, tone: 'light', side: 'both' },
+      mirrorItem(createBar(PIVOT, ...armPath)),
       { type: 'roller', at: PIVOT, axis: [0, 1], radius: 7, width: 6, side: 'both' },
-      {
-        type: 'beam',
-        points: [
-          [-56, FRAME_HEIGHT],
-          [PIVOT[0], FRAME_HEIGHT, PIVOT[2]],
-        ],
-        side: 'both',
-      },
+      mirrorItem(createBeam([-56, FRAME_HEIGHT], [PIVOT[0], FRAME_HEIGHT, PIVOT[2]])),
       { type: 'weightStack', x: -56, height: FRAME_HEIGHT },
     ],
   });
@@ -50,7 +45,7 @@ export const POSES: PoseSet = {
     { view: { yaw: 42, pitch: 8 }, start: poseArms([30, 76], 180), end: poseArms([76, -12], 176) },
   ),
   'machine-chest-fly': compose(
-    createFlyMachine([{ landmark: 'hand', offset: [0, 60] }, 'hand'], {
+    createFlyMachine([locateFromHand(0, 60), 'hand'], {
       type: 'handles',
       length: 22,
     }),

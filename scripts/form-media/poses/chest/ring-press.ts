@@ -1,5 +1,5 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { createPlank } from '../../presets/positions';
+import { createPlank } from '../../presets/floor';
 
 const RING_PLANK: Illustration = {
   thumbnail: 'start',

@@ -1,14 +1,15 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { createStance, KNEELING, STANDING } from '../../presets/positions';
+import { KNEELING } from '../../presets/floor';
+import { locateFromHand } from '../../presets/locations';
+import { createStance, STANDING } from '../../presets/standing';
 
 const TUCKED_ELBOWS: Illustration = { base: { arms: { jointDirection: [-0.2, -1, 0.6] } } };
 
 export const POSES: PoseSet = {
   'svend-press': compose(STANDING, TUCKED_ELBOWS, {
     view: { yaw: 36, pitch: 8 },
-    equipment: [
-      { type: 'plate', at: { landmark: 'hand', offset: [3, 0] }, axis: [0, 0, 1], radius: 14 },
-    ],
+    framing: 'upperBody',
+    equipment: [{ type: 'plate', at: locateFromHand(3, 0), axis: [0, 0, 1], radius: 14 }],
     base: { arms: { hand: 'open' } },
     start: { arms: { onTorso: [27, 40, 4], wristFlexion: -35 } },
     end: { arms: { reach: { angle: 83, halfWidth: 5 }, wristFlexion: -12 } },
@@ -23,8 +24,8 @@ export const POSES: PoseSet = {
     view: { yaw: 16, pitch: 4 },
     supports: [{ type: 'wall', x: 128 }],
     equipment: [
-      { type: 'medicineBall', at: { landmark: 'hand', offset: [4, 0] }, onlyIn: 'start' },
-      { type: 'medicineBall', at: { landmark: 'hand', offset: [34, 0] }, onlyIn: 'end' },
+      { type: 'medicineBall', at: locateFromHand(4, 0), onlyIn: 'start' },
+      { type: 'medicineBall', at: locateFromHand(34, 0), onlyIn: 'end' },
     ],
     base: { arms: { hand: 'open' } },
     start: {

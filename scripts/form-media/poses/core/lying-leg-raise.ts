@@ -1,22 +1,17 @@
-import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { SUPINE_ON_BENCH, SUPINE_ON_FLOOR } from '../../presets/positions';
+import { compose, type PoseSet } from '../../illustration';
+import { SUPINE_ON_BENCH } from '../../presets/benches';
+import { SUPINE_ON_FLOOR } from '../../presets/floor';
+import { alternateLegs, LEG_HOVERING } from '../../presets/legs';
 import type { View } from '../../render/camera';
 import type { ArmPose, LegPose } from '../../rig/pose';
 
 /** High enough to show the abdomen of a supine figure, and low enough to show its gap to the floor. */
 export const SUPINE_VIEW: View = { yaw: 8, pitch: 12 };
-export const SUPINE: Illustration = compose(SUPINE_ON_FLOOR, { view: SUPINE_VIEW });
 
-export const LEG_ON_FLOOR: LegPose = { angles: [85.5, 88] };
-export const LEG_HOVERING: LegPose = { angles: [101], plantarFlexion: 35 };
+export const SUPINE = compose(SUPINE_ON_FLOOR, { view: SUPINE_VIEW });
 export const ARM_OVERHEAD_ON_FLOOR: ArmPose = { angles: [[276, 16]], hand: 'open' };
 const LEG_VERTICAL: LegPose = { angles: [178], plantarFlexion: 35 };
 const KNEE_OVER_HIP: LegPose = { angles: [178, 90] };
-
-/** Returns frames in which the right and left leg exchange `first` and `second`. */
-export function alternateLegs(first: LegPose, second: LegPose): Illustration {
-  return { start: { rightLeg: first, leftLeg: second }, end: { rightLeg: second, leftLeg: first } };
-}
 
 export const POSES: PoseSet = {
   'lying-leg-raise': compose(SUPINE, {

@@ -1,6 +1,7 @@
 import { CRUNCH } from './crunch';
-import { alternateLegs, LEG_HOVERING, SUPINE } from './lying-leg-raise';
+import { SUPINE } from './lying-leg-raise';
 import { compose, type PoseSet } from '../../illustration';
+import { alternateLegs, LEG_HOVERING } from '../../presets/legs';
 import type { ArmPose } from '../../rig/pose';
 
 const ARM_TO_HEEL: ArmPose = { angles: [[78, -3]] };
@@ -11,10 +12,10 @@ export const POSES: PoseSet = {
     CRUNCH,
     alternateLegs({ angles: [194, 88] }, { ...LEG_HOVERING, angles: [104] }),
     {
-      view: { yaw: 16, pitch: 26 },
+      view: { yaw: 28, pitch: 14 },
       thumbnail: 'start',
-      start: { torsoPitch: -90, spineFlexion: 48, spineTwist: 36 },
-      end: { torsoPitch: -90, spineFlexion: 48, spineTwist: -36 },
+      start: { torsoPitch: -90, spineFlexion: 40, spineTwist: 30 },
+      end: { torsoPitch: -90, spineFlexion: 40, spineTwist: -30 },
     },
   ),
   'oblique-crunch': compose(CRUNCH, {

@@ -24,7 +24,7 @@ function createRollingBall(endX: number): Illustration {
   };
 }
 
-const KNEE_TUCK: Illustration = compose(ELEVATED_PLANK, {
+const KNEE_TUCK = compose(ELEVATED_PLANK, {
   end: { torsoPitch: 100, spineFlexion: 30, neckFlexion: -22, legs: { angles: [[24, -2], -112] } },
 });
 

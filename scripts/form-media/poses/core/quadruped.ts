@@ -1,15 +1,5 @@
-import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { QUADRUPED } from '../../presets/positions';
-
-/** On the hands and toes, with the knees above the floor. */
-export const BEAR_POSITION: Illustration = compose(QUADRUPED, {
-  base: {
-    position: [0, 58],
-    torsoPitch: 89,
-    neckFlexion: -8,
-    legs: { target: [-48.5, 0, 11], heelRaise: 72, plantarFlexion: undefined },
-  },
-});
+import { compose, type PoseSet } from '../../illustration';
+import { BEAR_POSITION, QUADRUPED } from '../../presets/floor';
 
 export const POSES: PoseSet = {
   'bird-dog': compose(QUADRUPED, {

@@ -1,6 +1,6 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { createKneel } from '../../presets/floor';
 import { BARBELL } from '../../presets/implements';
-import { createKneel } from '../../presets/positions';
 
 const AB_WHEEL: Illustration = {
   view: { yaw: 18 },

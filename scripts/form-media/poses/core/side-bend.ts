@@ -1,7 +1,9 @@
-import { ARMS_CROSSED_HIGH } from './crunch-variations';
+import { ARMS_CROSSED_HIGH } from './crunch';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
 import { HANDS_BEHIND_HEAD } from '../../presets/arms';
-import { STANDING } from '../../presets/positions';
+import { RIGHT_DUMBBELL } from '../../presets/implements';
+import { createBeam } from '../../presets/parts';
+import { STANDING } from '../../presets/standing';
 
 const HIP_PAD = {
   segment: 'thigh',
@@ -15,15 +17,9 @@ const ROMAN_CHAIR_SIDE_BEND: Illustration = {
   view: { yaw: 84, pitch: 4 },
   supports: [
     { type: 'bodyPad', at: HIP_PAD, length: 30, width: 40, hasPost: true },
-    { type: 'beam', points: [{ ...HIP_PAD, gap: 8 }, [0, 2.5, 54], [0, 2.5, -10]] },
+    createBeam({ ...HIP_PAD, gap: 8 }, [0, 2.5, 54], [0, 2.5, -10]),
     { type: 'pad', from: [6, 8, 54], to: [6, 38, 84], width: 40 },
-    {
-      type: 'beam',
-      points: [
-        [-10, 16, 40],
-        [-10, 48, 68],
-      ],
-    },
+    createBeam([-10, 16, 40], [-10, 48, 68]),
     {
       type: 'roller',
       at: { segment: 'shin', face: 'outer', distance: 34, gap: 6, side: 'right' },
@@ -43,6 +39,12 @@ const ROMAN_CHAIR_SIDE_BEND: Illustration = {
 };
 
 export const POSES: PoseSet = {
+  'dumbbell-side-bend': compose(STANDING, RIGHT_DUMBBELL, {
+    view: 'front',
+    base: { leftArm: HANDS_BEHIND_HEAD },
+    start: { rightArm: { angles: [[0, 9]] } },
+    end: { spineSideBend: 32, rightArm: { angles: [0] } },
+  }),
   'cable-side-bend': compose(STANDING, {
     view: 'front',
     equipment: [{ type: 'cable', pulley: [0, 14, 72], side: 'right' }],

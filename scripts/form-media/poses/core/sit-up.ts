@@ -1,7 +1,9 @@
-import { ARMS_CROSSED_HIGH, PLATE_ON_CHEST } from './crunch-variations';
+import { ARMS_CROSSED_HIGH, PLATE_ON_CHEST } from './crunch';
 import { ARM_OVERHEAD_ON_FLOOR, SUPINE } from './lying-leg-raise';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { SUPINE_ON_DECLINE } from '../../presets/positions';
+import { SUPINE_ON_DECLINE } from '../../presets/benches';
+import { createGluteHamDeveloper } from '../../presets/leg-machines';
+import { createBeam } from '../../presets/parts';
 
 const SIT_UP: Illustration = {
   base: { arms: ARMS_CROSSED_HIGH },
@@ -11,30 +13,7 @@ const SIT_UP: Illustration = {
 const GHD_SIT_UP: Illustration = {
   view: { yaw: 10, pitch: 12 },
   thumbnail: 'start',
-  supports: [
-    { type: 'roller', at: [19, 77], radius: 17, width: 48 },
-    { type: 'post', top: [19, 64] },
-    { type: 'roller', at: [77, 109] },
-    { type: 'roller', at: [77, 89] },
-    {
-      type: 'beam',
-      points: [
-        [77, 109],
-        [97, 109],
-        [97, 89],
-        [77, 89],
-      ],
-    },
-    { type: 'pad', from: [91, 84], to: [91.5, 122], width: 44 },
-    { type: 'post', top: [97, 100] },
-    {
-      type: 'beam',
-      points: [
-        [19, 54],
-        [97, 54],
-      ],
-    },
-  ],
+  supports: createGluteHamDeveloper([19, 78], [77, 99]),
   base: { arms: { hand: 'open' }, legs: { target: [83, 98, 10], plantarFlexion: 0 } },
   start: { position: [-1, 102], torsoPitch: -84, spineFlexion: -10, arms: { angles: [[188, 4]] } },
   end: {
@@ -52,14 +31,7 @@ export const POSES: PoseSet = {
     view: { yaw: 20, pitch: 18 },
     supports: [
       { type: 'roller', at: [62, 13] },
-      {
-        type: 'beam',
-        points: [
-          [62, 13, -24],
-          [62, 2.5, -24],
-          [84, 2.5, -24],
-        ],
-      },
+      createBeam([62, 13, -24], [62, 2.5, -24], [84, 2.5, -24]),
     ],
   }),
   'decline-sit-up': compose(SUPINE_ON_DECLINE, SIT_UP, { view: { yaw: 14, pitch: 14 } }),

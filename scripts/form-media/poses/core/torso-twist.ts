@@ -1,10 +1,24 @@
-import { RUSSIAN_TWIST } from './rotation';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { SEATED } from '../../presets/positions';
+import { SEATED } from '../../presets/benches';
+import { locateFromHand } from '../../presets/locations';
+import { createBar, createBeam, mirrorItem } from '../../presets/parts';
+
+const RUSSIAN_TWIST: Illustration = {
+  view: { yaw: 50, pitch: 20 },
+  base: {
+    position: [0, 12],
+    torsoPitch: -42,
+    spineFlexion: 14,
+    arms: { onTorso: [42, 34, 4] },
+    legs: { target: [76, 0, 10] },
+  },
+  start: { spineTwist: 58 },
+  end: { spineTwist: -58 },
+};
 
 const WIDE_STANCE: Illustration = { base: { position: [-8, 90], legs: { target: [0, 0, 24] } } };
 
-const PALLOF_PRESS: Illustration = compose(WIDE_STANCE, {
+const PALLOF_PRESS = compose(WIDE_STANCE, {
   view: { yaw: 46, pitch: 16 },
   start: { arms: { onTorso: [20, 39, 4], jointDirection: [-0.3, -0.7, 1] } },
   end: { arms: { reach: { angle: 85, halfWidth: 4 } } },
@@ -12,35 +26,19 @@ const PALLOF_PRESS: Illustration = compose(WIDE_STANCE, {
 
 const CHEST_PAD = { segment: 'torso', face: 'front', distance: 43 } as const;
 
-const MACHINE_ROTATION: Illustration = compose(SEATED, {
+const MACHINE_ROTATION = compose(SEATED, {
   view: { yaw: 84, pitch: 8 },
   supports: [
     { type: 'seat', backLength: 24 },
     { type: 'roller', at: [36, 56], axis: [0, 1], radius: 9, width: 18 },
     { type: 'post', top: [36, 48] },
     { type: 'weightStack', x: 0, z: -74, height: 150 },
-    {
-      type: 'beam',
-      points: [
-        [0, 150, -60],
-        [0, 150],
-      ],
-    },
+    createBeam([0, 150, -60], [0, 150]),
     { type: 'roller', at: [0, 146], axis: [0, 1], radius: 14, width: 5 },
   ],
   equipment: [
     { type: 'bodyPad', at: CHEST_PAD, length: 13, width: 44 },
-    {
-      type: 'beam',
-      points: [
-        [0, 143],
-        { landmark: 'hand', offset: [0, 42] },
-        { landmark: 'hand', offset: [0, -8] },
-      ],
-      width: 3.6,
-      tone: 'light',
-      side: 'both',
-    },
+    mirrorItem(createBar([0, 143], locateFromHand(0, 42), locateFromHand(0, -8))),
   ],
   base: { arms: { onTorso: [22, 45, 23], space: 'torso', jointDirection: [0, -1, 0.8] } },
   start: { spineTwist: 42 },
@@ -48,9 +46,9 @@ const MACHINE_ROTATION: Illustration = compose(SEATED, {
 });
 
 export const POSES: PoseSet = {
+  'russian-twist': RUSSIAN_TWIST,
   'weighted-russian-twist': compose(RUSSIAN_TWIST, {
     equipment: [{ type: 'medicineBall', radius: 12 }],
-    view: { yaw: 50, pitch: 20 },
     base: { arms: { onTorso: [38, 36, 14], hand: 'open' }, legs: { angles: [124, 68] } },
   }),
   'cable-twist': compose(WIDE_STANCE, {

@@ -1,14 +1,10 @@
-import {
-  ARM_OVERHEAD_ON_FLOOR,
-  LEG_HOVERING,
-  LEG_ON_FLOOR,
-  SUPINE,
-  SUPINE_VIEW,
-} from './lying-leg-raise';
-import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { ARM_OVERHEAD_ON_FLOOR, SUPINE, SUPINE_VIEW } from './lying-leg-raise';
+import { compose, type PoseSet } from '../../illustration';
+import { PARALLETTE_HEIGHT, PARALLETTES } from '../../presets/accessories';
+import { LEG_HOVERING, LEG_ON_FLOOR } from '../../presets/legs';
 import type { Pose } from '../../rig/pose';
 
-const FROM_OUTSTRETCHED: Illustration = compose(SUPINE, {
+const FROM_OUTSTRETCHED = compose(SUPINE, {
   view: { yaw: 8, pitch: 20 },
   start: { arms: ARM_OVERHEAD_ON_FLOOR, legs: LEG_ON_FLOOR },
 });
@@ -20,8 +16,6 @@ const HOLLOW_BODY: Pose = {
   arms: { angles: [[188, 8]], space: 'torso', hand: 'open' },
   legs: { angles: [14], space: 'torso', plantarFlexion: 50 },
 };
-
-const PARALLETTE_HEIGHT = 26;
 
 export const POSES: PoseSet = {
   'v-up': compose(FROM_OUTSTRETCHED, {
@@ -57,32 +51,7 @@ export const POSES: PoseSet = {
   },
   'l-sit': {
     view: { yaw: 34, pitch: 10 },
-    supports: [
-      {
-        type: 'beam',
-        points: [
-          [-20, 2, 27],
-          [-20, PARALLETTE_HEIGHT, 27],
-          [20, PARALLETTE_HEIGHT, 27],
-          [20, 2, 27],
-        ],
-        width: 4,
-        tone: 'light',
-        side: 'both',
-      },
-      ...[-20, 20].map(
-        (x) =>
-          ({
-            type: 'beam',
-            points: [
-              [x, 2, 18],
-              [x, 2, 36],
-            ],
-            width: 4,
-            side: 'both',
-          }) as const,
-      ),
-    ],
+    supports: PARALLETTES,
     base: {
       anchor: 'shoulders',
       position: [1, PARALLETTE_HEIGHT + 65],

@@ -1,8 +1,9 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { HANGING, PULL_UP_BAR_HEIGHT } from '../../presets/positions';
+import { HANGING, PULL_UP_BAR_HEIGHT } from '../../presets/calisthenics';
+import { createBeam, mirrorItem } from '../../presets/parts';
 
-const HANGING_RAISE: Illustration = compose(HANGING, {
-  view: { yaw: 26, pitch: 4 },
+const HANGING_RAISE = compose(HANGING, {
+  view: { yaw: 38, pitch: 4 },
   base: { arms: { target: [0, PULL_UP_BAR_HEIGHT, 30] } },
 });
 
@@ -17,33 +18,11 @@ const CAPTAINS_CHAIR: Illustration = {
     },
     { type: 'pad', from: [-12, 129, 27], to: [22, 129, 27], width: 12, side: 'both' },
     { type: 'handles' },
-    {
-      type: 'beam',
-      points: [
-        [32, 128, 27],
-        [30, 121, 27],
-        [-24, 121, 27],
-        [-34, 2.5, 27],
-        [36, 2.5, 27],
-      ],
-      side: 'both',
-    },
-    {
-      type: 'beam',
-      points: [
-        [-24, 121, 27],
-        [-21, 150, 27],
-        [-21, 150, 0],
-      ],
-      side: 'both',
-    },
-    {
-      type: 'beam',
-      points: [
-        [-31, 34, 27],
-        [-31, 34, -27],
-      ],
-    },
+    mirrorItem(
+      createBeam([32, 128, 27], [30, 121, 27], [-24, 121, 27], [-34, 2.5, 27], [36, 2.5, 27]),
+    ),
+    mirrorItem(createBeam([-24, 121, 27], [-21, 150, 27], [-21, 150, 0])),
+    createBeam([-31, 34, 27], [-31, 34, -27]),
   ],
   base: { anchor: 'shoulders', position: [0, 163], arms: { angles: [[0, 14], 90] } },
   start: { legs: { angles: [3, -3], plantarFlexion: 30 } },
@@ -51,6 +30,10 @@ const CAPTAINS_CHAIR: Illustration = {
 };
 
 export const POSES: PoseSet = {
+  'hanging-leg-raise': compose(HANGING, {
+    view: { yaw: 38, pitch: 4 },
+    end: { torsoPitch: -26, spineFlexion: 24, legs: { angles: [94] } },
+  }),
   'hanging-knee-raise': compose(HANGING_RAISE, {
     end: { torsoPitch: -34, spineFlexion: 30, legs: { angles: [134, 20] } },
   }),
@@ -69,7 +52,7 @@ export const POSES: PoseSet = {
     },
   }),
   'toes-to-bar': compose(HANGING_RAISE, {
-    view: { yaw: 22, pitch: 4 },
+    view: 'side',
     end: {
       position: [-30, 165.5],
       torsoPitch: -78,
@@ -78,7 +61,7 @@ export const POSES: PoseSet = {
     },
   }),
   'knees-to-elbows': compose(HANGING_RAISE, {
-    view: { yaw: 22, pitch: 4 },
+    view: 'side',
     end: {
       position: [-22, 167],
       torsoPitch: -116,

@@ -1,5 +1,6 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { HANGING, SUPINE_ON_FLOOR } from '../../presets/positions';
+import { HANGING } from '../../presets/calisthenics';
+import { SUPINE_ON_FLOOR } from '../../presets/floor';
 
 /** Returns frames that rotate the pelvis and legs by `spin` degrees to each side under a fixed chest. */
 function createLegSweep(spin: number): Illustration {
@@ -21,7 +22,8 @@ export const POSES: PoseSet = {
     },
   }),
   'hanging-windshield-wiper': compose(HANGING, createLegSweep(48), {
-    view: { yaw: -76, pitch: 24 },
+    view: { yaw: -90, pitch: 28 },
+    framing: 'figure',
     base: { position: [-20, 165.5], torsoPitch: -98, neckFlexion: 25 },
   }),
 };

@@ -1,14 +1,28 @@
-import { POSES as ROTATIONS } from './rotation';
 import { compose, reverseFrames, type Illustration, type PoseSet } from '../../illustration';
+import { locateFromHand } from '../../presets/locations';
 
-const WOODCHOP: Illustration = { ...ROTATIONS['cable-woodchop'] };
+const WOODCHOP: Illustration = {
+  view: 'front',
+  equipment: [{ type: 'cable', pulley: [20, 196, 88] }],
+  base: { legs: { target: [0, 0, 28] } },
+  start: { position: [-4, 91, 4], torsoYaw: 15, spineTwist: 38, arms: { onTorso: [52, 72, 4] } },
+  end: {
+    position: [-10, 84, -8],
+    torsoYaw: -22,
+    torsoPitch: 16,
+    spineTwist: -40,
+    arms: { onTorso: [46, 14, 4] },
+    rightLeg: { heelRaise: 25, toeOut: -20 },
+  },
+};
 
-const UPWARD_CHOP: Illustration = compose(reverseFrames(WOODCHOP), {
+const UPWARD_CHOP = compose(reverseFrames(WOODCHOP), {
   start: { rightLeg: { heelRaise: 0, toeOut: 10 } },
   end: { leftLeg: { heelRaise: 30, toeOut: -30 } },
 });
 
 export const POSES: PoseSet = {
+  'cable-woodchop': WOODCHOP,
   'low-to-high-cable-woodchop': compose(UPWARD_CHOP, {
     equipment: [{ type: 'cable', pulley: [34, 14, -96] }],
   }),
@@ -43,7 +57,7 @@ export const POSES: PoseSet = {
     supports: [{ type: 'box', fromX: -30, toX: 60, height: 190, z: 118, width: 6 }],
     equipment: [
       { type: 'medicineBall', onlyIn: 'start' },
-      { type: 'medicineBall', at: { landmark: 'hand', offset: [0, 4, 28] }, onlyIn: 'end' },
+      { type: 'medicineBall', at: locateFromHand(0, 4, 28), onlyIn: 'end' },
     ],
     base: { arms: { hand: 'open' } },
     start: { arms: { onTorso: [32, 12, 15] } },

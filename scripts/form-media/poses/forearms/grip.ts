@@ -1,19 +1,21 @@
 import type { Equipment } from '../../equipment/build-equipment';
-import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { compose, type PoseSet } from '../../illustration';
+import { HANDS_ON_HIPS } from '../../presets/arms';
+import { HANGING, PULL_UP_BAR_HEIGHT } from '../../presets/calisthenics';
+import { LOCKOUT } from '../../presets/hinges';
 import { BARBELL, DUMBBELLS, TRAP_BAR } from '../../presets/implements';
-import { createStance, HANGING, PULL_UP_BAR_HEIGHT, STANDING } from '../../presets/positions';
+import { locateFromHand } from '../../presets/locations';
+import { CARRY, createStance, STANDING } from '../../presets/standing';
 import type { FrameName } from '../../rig/pose';
-import { CARRY, getHandOffset } from '../full-body/carry';
-import { LOCKOUT } from '../legs/deadlift';
 
 /** Creates a torsion-spring gripper in the right hand, with its handle ends `spread` cm apart. */
 function createGripper(onlyIn: FrameName, spread: number): Equipment[] {
-  const spring = getHandOffset(0, 11, 2);
+  const spring = locateFromHand(0, 11, 2);
   return [
     { type: 'roller', at: spring, radius: 3.6, width: 3, side: 'right', onlyIn },
     {
       type: 'beam',
-      points: [getHandOffset(-spread / 2, -9, 3), spring, getHandOffset(spread / 2, -9, 3)],
+      points: [locateFromHand(-spread / 2, -9, 3), spring, locateFromHand(spread / 2, -9, 3)],
       width: 2.8,
       tone: 'light',
       side: 'right',
@@ -24,12 +26,12 @@ function createGripper(onlyIn: FrameName, spread: number): Equipment[] {
 
 const TOWEL_GRIP_HEIGHT = PULL_UP_BAR_HEIGHT - 24;
 
-const TOWEL_PULL_UP: Illustration = compose(HANGING, {
+const TOWEL_PULL_UP = compose(HANGING, {
   view: { yaw: -76, pitch: 4 },
   supports: [{ type: 'pullUpBar', at: [0, PULL_UP_BAR_HEIGHT] }],
   equipment: [-2, 2].map((z) => ({
     type: 'beam',
-    points: [[0, PULL_UP_BAR_HEIGHT + 1, 33 + z], 'hand', getHandOffset(0, -14, z)],
+    points: [[0, PULL_UP_BAR_HEIGHT + 1, 33 + z], 'hand', locateFromHand(0, -14, z)],
     width: 4.6,
     tone: 'light',
     side: 'both',
@@ -52,7 +54,7 @@ export const POSES: PoseSet = {
     highlightedSide: 'right',
     equipment: [-2.9, 2.9].map((z) => ({
       type: 'plate',
-      at: getHandOffset(0, -20, z),
+      at: locateFromHand(0, -20, z),
       axis: [0, 0, 1],
       radius: 19,
       side: 'right',
@@ -93,13 +95,15 @@ export const POSES: PoseSet = {
     end: LOCKOUT,
   }),
   'hand-gripper': compose(STANDING, {
-    view: { yaw: 14 },
+    view: { yaw: 0 },
+    framing: 'closeUp',
     highlightedSide: 'right',
     equipment: [...createGripper('start', 16), ...createGripper('end', 3)],
     start: { rightArm: { angles: [[10, 6], 86], hand: 'open' } },
     end: { rightArm: { angles: [[12, 6], 99] } },
+    base: { leftArm: HANDS_ON_HIPS },
   }),
-  'towel-pull-up': TOWEL_PULL_UP,
+  'towel-pull-up': compose(TOWEL_PULL_UP, { framing: 'upperBody' }),
   'farmers-walk': compose(CARRY, DUMBBELLS, {
     base: { arms: { reach: { angle: 0, halfWidth: 30 } } },
   }),

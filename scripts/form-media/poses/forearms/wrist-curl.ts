@@ -1,9 +1,12 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { SEATED } from '../../presets/benches';
 import { LIGHT_BARBELL, RIGHT_DUMBBELL } from '../../presets/implements';
-import { SEATED, STANDING } from '../../presets/positions';
+import { locateFromHand } from '../../presets/locations';
+import { STANDING } from '../../presets/standing';
 
-const FOREARMS_ON_THIGHS: Illustration = compose(SEATED, {
-  view: { yaw: 10 },
+const FOREARMS_ON_THIGHS = compose(SEATED, {
+  view: { yaw: 0 },
+  framing: 'closeUp',
   supports: [{ type: 'bench', fromX: -30, toX: 18 }],
   rules: ['fixedElbow'],
   base: {
@@ -17,20 +20,20 @@ const FOREARMS_ON_THIGHS: Illustration = compose(SEATED, {
 
 const SMALL_BARBELL: Illustration = { equipment: [{ type: 'barbell', plateRadius: 12 }] };
 
-const WRIST_CURL: Illustration = compose(FOREARMS_ON_THIGHS, {
+const WRIST_CURL = compose(FOREARMS_ON_THIGHS, {
   base: { arms: { grip: 'supinated' } },
   start: { arms: { wristFlexion: -58 } },
   end: { arms: { wristFlexion: 66 } },
 });
 
-const REVERSE_WRIST_CURL: Illustration = compose(FOREARMS_ON_THIGHS, {
+const REVERSE_WRIST_CURL = compose(FOREARMS_ON_THIGHS, {
   base: { arms: { grip: 'pronated' } },
   start: { arms: { wristFlexion: 62 } },
   end: { arms: { wristFlexion: -58 } },
 });
 
-const SINGLE_DUMBBELL: Illustration = compose(RIGHT_DUMBBELL, {
-  view: { yaw: 44, pitch: 8 },
+const SINGLE_DUMBBELL = compose(RIGHT_DUMBBELL, {
+  view: { yaw: -8, pitch: 4 },
   highlightedSide: 'right',
   thumbnail: 'start',
   base: {
@@ -59,7 +62,7 @@ export const POSES: PoseSet = {
       {
         type: 'barbell',
         plateRadius: 12,
-        at: { landmark: 'hand', offset: [8, -1] },
+        at: locateFromHand(8, -1),
         onlyIn: 'start',
       },
       { type: 'barbell', plateRadius: 12, at: 'hand', onlyIn: 'end' },
@@ -69,6 +72,7 @@ export const POSES: PoseSet = {
   }),
   'behind-the-back-wrist-curl': compose(STANDING, LIGHT_BARBELL, {
     view: { yaw: -8 },
+    framing: 'upperBody',
     base: { arms: { reach: { angle: -18, halfWidth: 25 }, grip: 'pronated' } },
     start: { arms: { wristFlexion: -8 } },
     end: { arms: { wristFlexion: 74 } },
@@ -79,13 +83,13 @@ export const POSES: PoseSet = {
       {
         type: 'dumbbell',
         side: 'right',
-        at: { landmark: 'hand', offset: [0, 2, -4] },
+        at: locateFromHand(0, 2, -4),
         onlyIn: 'start',
       },
       {
         type: 'dumbbell',
         side: 'right',
-        at: { landmark: 'hand', offset: [0, 2, 4] },
+        at: locateFromHand(0, 2, 4),
         onlyIn: 'end',
       },
     ],
@@ -110,6 +114,7 @@ export const POSES: PoseSet = {
   }),
   'wrist-roller': compose(STANDING, {
     view: 'front-quarter',
+    framing: 'upperBody',
     equipment: [
       { type: 'roller', at: 'hand', radius: 2.6, width: 50 },
       ...(
@@ -118,7 +123,7 @@ export const POSES: PoseSet = {
           ['end', -30],
         ] as const
       ).flatMap(([onlyIn, y]) => {
-        const at = { landmark: 'hand', offset: [0, y] } as const;
+        const at = locateFromHand(0, y);
         return [
           { type: 'beam', points: ['hand', at], width: 1.4, tone: 'light', onlyIn },
           { type: 'plate', at, radius: 13, onlyIn },

@@ -1,36 +1,30 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { TRIPLE_EXTENSION } from '../../presets/hinges';
 import { BAR_IN_FRONT_RACK, BARBELL } from '../../presets/implements';
-import { createStance, STANDING } from '../../presets/positions';
+import { UPRIGHT_SQUAT } from '../../presets/squats';
+import { createStance, STANDING } from '../../presets/standing';
 import type { View } from '../../render/camera';
 import { mergePoses } from '../../rig/merge-poses';
 import type { Pose } from '../../rig/pose';
-import { UPRIGHT_SQUAT } from '../legs/squat';
 
 /** Shows the grip width, with the near plate clear of the body. */
 export const PLATFORM_VIEW: View = { yaw: 60, pitch: 8 };
-/** Shows the traps, glutes and hamstrings together with the grip width. */
-export const REAR_PLATFORM_VIEW: View = { yaw: -56, pitch: 8 };
 
 export const UPRIGHT: Pose = createStance({ hipX: -6, kneeFlexion: 6, torsoPitch: 0 });
 export const FULL_SQUAT: Pose = mergePoses(UPRIGHT_SQUAT.base, UPRIGHT_SQUAT.end);
+
 export const QUARTER_SQUAT: Pose = {
   ...FULL_SQUAT,
   position: [-17, 77],
   torsoPitch: 12,
   neckFlexion: -10,
 };
-export const TRIPLE_EXTENSION: Pose = {
-  position: [-1, 100],
-  torsoPitch: -6,
-  arms: { shrug: 6 },
-  legs: { heelRaise: 32 },
-};
 
-export const BARBELL_LIFT: Illustration = compose(STANDING, BARBELL, {
+export const BARBELL_LIFT = compose(STANDING, BARBELL, {
   base: { arms: { grip: 'pronated' } },
 });
 
-export const CLEAN_FROM_FLOOR: Illustration = compose(BARBELL_LIFT, {
+export const CLEAN_FROM_FLOOR = compose(BARBELL_LIFT, {
   start: {
     position: [-35, 55],
     torsoPitch: 51,
@@ -39,7 +33,7 @@ export const CLEAN_FROM_FLOOR: Illustration = compose(BARBELL_LIFT, {
   },
 });
 
-const CLEAN_FROM_HANG: Illustration = compose(BARBELL_LIFT, {
+const CLEAN_FROM_HANG = compose(BARBELL_LIFT, {
   start: {
     ...createStance({ hipX: -29, kneeFlexion: 42, torsoPitch: 46 }),
     arms: { reach: { angle: -3, halfWidth: 28 } },
@@ -58,7 +52,7 @@ const RACK_CATCH: Illustration = {
   }),
 };
 
-export const HIGH_PULL: Illustration = compose(
+export const HIGH_PULL = compose(
   { end: TRIPLE_EXTENSION },
   { view: PLATFORM_VIEW, end: { arms: { onTorso: [18, 34, 28], jointDirection: [-0.3, 1, 1] } } },
 );

@@ -1,8 +1,10 @@
-import { FULL_SQUAT, TRIPLE_EXTENSION } from './clean';
-import { SQUAT_STANCE } from './dumbbell-power-lifts';
+import { FULL_SQUAT } from './clean';
+import { SQUAT_STANCE } from './dumbbell-lifts';
 import { compose, type PoseSet } from '../../illustration';
-import { createPlank } from '../../presets/positions';
-import { BEAR_POSITION } from '../core/quadruped';
+import { BEAR_POSITION, createPlank } from '../../presets/floor';
+import { TRIPLE_EXTENSION } from '../../presets/hinges';
+import { locateFromHand } from '../../presets/locations';
+import { createBar } from '../../presets/parts';
 
 export const POSES: PoseSet = {
   'wall-ball': compose(SQUAT_STANCE, {
@@ -16,7 +18,7 @@ export const POSES: PoseSet = {
       {
         type: 'medicineBall',
         radius: 16,
-        at: { landmark: 'hand', offset: [3, 5] },
+        at: locateFromHand(3, 5),
         onlyIn: 'start',
       },
       { type: 'medicineBall', radius: 16, at: [54, 232], onlyIn: 'end' },
@@ -29,7 +31,7 @@ export const POSES: PoseSet = {
     view: { yaw: 42, pitch: 6 },
     thumbnail: 'start',
     equipment: [
-      { type: 'medicineBall', at: { landmark: 'hand', offset: [0, 4] }, onlyIn: 'start' },
+      { type: 'medicineBall', at: locateFromHand(0, 4), onlyIn: 'start' },
       { type: 'medicineBall', at: [36, 13], onlyIn: 'end' },
     ],
     base: { arms: { hand: 'open' } },
@@ -63,17 +65,7 @@ export const POSES: PoseSet = {
   },
   'broad-jump': {
     base: { neckFlexion: -26, arms: { hand: 'open' } },
-    supports: [
-      {
-        type: 'beam',
-        points: [
-          [18, 0.5, -30],
-          [18, 0.5, 30],
-        ],
-        width: 3,
-        tone: 'light',
-      },
-    ],
+    supports: [createBar([18, 0.5, -30], [18, 0.5, 30])],
     start: {
       position: [-26, 76],
       torsoPitch: 56,

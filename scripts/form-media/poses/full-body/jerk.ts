@@ -10,14 +10,14 @@ import { compose, type Illustration, type PoseSet } from '../../illustration';
 import { BAR_IN_FRONT_RACK } from '../../presets/implements';
 import type { Pose } from '../../rig/pose';
 
-const FROM_FRONT_RACK: Illustration = compose(BARBELL_LIFT, { start: BAR_IN_FRONT_RACK.base });
+const FROM_FRONT_RACK = compose(BARBELL_LIFT, { start: BAR_IN_FRONT_RACK.base });
 
 const OVERHEAD_LOCKOUT: Illustration = {
   view: PLATFORM_VIEW,
   end: { arms: { reach: { angle: 180, halfWidth: 30 }, shrug: 2.5 } },
 };
 
-const DIP: Pose = { ...QUARTER_SQUAT, position: [-9, 82], torsoPitch: 0 };
+const JERK_DIP: Pose = { ...QUARTER_SQUAT, position: [-9, 82], torsoPitch: 0 };
 
 const SPLIT_CATCH: Pose = {
   position: [-2, 74],
@@ -28,8 +28,8 @@ const SPLIT_CATCH: Pose = {
 export const POSES: PoseSet = {
   'clean-and-jerk': compose(CLEAN_FROM_FLOOR, OVERHEAD_LOCKOUT, { end: SPLIT_CATCH }),
   'clean-and-press': compose(CLEAN_FROM_FLOOR, OVERHEAD_LOCKOUT, { end: UPRIGHT }),
-  'split-jerk': compose(FROM_FRONT_RACK, OVERHEAD_LOCKOUT, { start: DIP, end: SPLIT_CATCH }),
-  'push-jerk': compose(FROM_FRONT_RACK, OVERHEAD_LOCKOUT, { start: DIP, end: QUARTER_SQUAT }),
+  'split-jerk': compose(FROM_FRONT_RACK, OVERHEAD_LOCKOUT, { start: JERK_DIP, end: SPLIT_CATCH }),
+  'push-jerk': compose(FROM_FRONT_RACK, OVERHEAD_LOCKOUT, { start: JERK_DIP, end: QUARTER_SQUAT }),
   'barbell-thruster': compose(FROM_FRONT_RACK, OVERHEAD_LOCKOUT, {
     start: FULL_SQUAT,
     end: { position: [-6, 93.8], legs: FULL_SQUAT.legs },

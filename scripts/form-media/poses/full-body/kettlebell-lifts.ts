@@ -1,14 +1,15 @@
-import { ARM_OVERHEAD, FREE_ARM, SQUAT_STANCE } from './dumbbell-power-lifts';
+import { SQUAT_STANCE } from './dumbbell-lifts';
 import type { Point } from '../../geometry/vector';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { HALF_KNEELING, SUPINE_ON_FLOOR } from '../../presets/positions';
+import { ARM_OVERHEAD, FREE_ARM } from '../../presets/arms';
+import { HALF_KNEELING, SUPINE_ON_FLOOR } from '../../presets/floor';
+import { LEG_ON_FLOOR } from '../../presets/legs';
 import type { ArmPose, Pose } from '../../rig/pose';
-import { LEG_ON_FLOOR } from '../core/lying-leg-raise';
 
 /** Directions from the handle to a bell that rests on the forearm. */
 const RACK_BELL_AXIS: Point = [0, -0.6, 0.8];
-const OVERHEAD_BELL_AXIS: Point = [-0.65, -0.7, 0.3];
 
+const OVERHEAD_BELL_AXIS: Point = [-0.65, -0.7, 0.3];
 const RACK_ARM: ArmPose = { onTorso: [20, 48, 8], jointDirection: [0.2, -1, 0.1] };
 const BACKSWING: Pose = { position: [-32, 81], torsoPitch: 62, neckFlexion: -22 };
 

@@ -1,13 +1,16 @@
-import { SQUAT_STANCE } from './dumbbell-power-lifts';
+import { SQUAT_STANCE } from './dumbbell-lifts';
 import type { Equipment } from '../../equipment/build-equipment';
 import type { Point } from '../../geometry/vector';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { createBar, createBeam } from '../../presets/parts';
 import { SIDE_SIGNS, type FrameName, type Side } from '../../rig/pose';
 
 const ROPE_HAND_X = 42;
 const ROPE_ANCHOR_X = 170;
 const ROPE_HALF_WIDTH = 20;
 const ROPE_SEGMENT_COUNT = 32;
+const UPPER_HAND_HEIGHT = 122;
+const LOWER_HAND_HEIGHT = 72;
 
 /** Creates the rope of `side` as a damped cosine of `amplitude` cm that starts at `handHeight`. */
 function createRopeWave(
@@ -34,10 +37,7 @@ function createRopeWave(
   };
 }
 
-const UPPER_HAND_HEIGHT = 122;
-const LOWER_HAND_HEIGHT = 72;
-
-const BATTLE_ROPE_WAVES: Illustration = compose(SQUAT_STANCE, {
+const BATTLE_ROPE_WAVES = compose(SQUAT_STANCE, {
   view: { yaw: 20 },
   supports: [{ type: 'post', top: [ROPE_ANCHOR_X, 22] }],
   equipment: [
@@ -59,26 +59,7 @@ const BATTLE_ROPE_WAVES: Illustration = compose(SQUAT_STANCE, {
 
 const ROPE_CLIMB: Illustration = {
   view: { yaw: -16 },
-  supports: [
-    {
-      type: 'beam',
-      points: [
-        [0, 250],
-        [0, 8],
-        [5, 2],
-        [26, 2],
-      ],
-      width: 4,
-      tone: 'light',
-    },
-    {
-      type: 'beam',
-      points: [
-        [-24, 250],
-        [24, 250],
-      ],
-    },
-  ],
+  supports: [createBar([0, 250], [0, 8], [5, 2], [26, 2]), createBeam([-24, 250], [24, 250])],
   base: {
     arms: { thumbDirection: [0, 1, 0] },
     rightArm: { target: [0, 208, 1] },

@@ -5,21 +5,20 @@ import {
   HIGH_PULL,
   PLATFORM_VIEW,
   QUARTER_SQUAT,
-  REAR_PLATFORM_VIEW,
-  TRIPLE_EXTENSION,
   UPRIGHT,
 } from './clean';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { REAR_PLATFORM_VIEW, TRIPLE_EXTENSION } from '../../presets/hinges';
 import { BAR_ON_BACK } from '../../presets/implements';
-import { createStance } from '../../presets/positions';
+import { createStance } from '../../presets/standing';
 
 const GRIP_HALF_WIDTH = 46;
 
-const SNATCH_FROM_FLOOR: Illustration = compose(CLEAN_FROM_FLOOR, {
+const SNATCH_FROM_FLOOR = compose(CLEAN_FROM_FLOOR, {
   start: { position: [-35, 50], torsoPitch: 52, arms: { target: [4, 22.5, GRIP_HALF_WIDTH] } },
 });
 
-const SNATCH_FROM_HANG: Illustration = compose(BARBELL_LIFT, {
+const SNATCH_FROM_HANG = compose(BARBELL_LIFT, {
   start: {
     ...createStance({ hipX: -33, kneeFlexion: 44, torsoPitch: 54 }),
     arms: { reach: { angle: -5, halfWidth: GRIP_HALF_WIDTH } },

@@ -2,8 +2,10 @@ import type { Equipment } from '../../equipment/build-equipment';
 import { createUnitCircle } from '../../geometry/mesh';
 import { add, rotateToward, X_AXIS, Y_AXIS, Z_AXIS, type Vector } from '../../geometry/vector';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { alternateLegs } from '../../presets/legs';
+import { locateFromHand } from '../../presets/locations';
+import { createStrap, mirrorItem } from '../../presets/parts';
 import type { FrameName } from '../../rig/pose';
-import { alternateLegs } from '../core/lying-leg-raise';
 
 const TIRE_RADIUS = 56;
 const TIRE_WIDTH = 30;
@@ -60,7 +62,7 @@ const TIRE_FLIP: Illustration = {
   },
 };
 
-const STONE_CENTER = { landmark: 'hand', offset: [-2, 4] } as const;
+const STONE_CENTER = locateFromHand(-2, 4);
 
 export const POSES: PoseSet = {
   'sled-push': compose(
@@ -80,10 +82,7 @@ export const POSES: PoseSet = {
     alternateLegs({ target: [-8, 0], heelRaise: 20 }, { target: [42, 0] }),
     {
       view: { yaw: 18, pitch: 6 },
-      equipment: [
-        { type: 'sled', x: 104 },
-        { type: 'band', points: ['hand', [104, 44, 22]], side: 'both' },
-      ],
+      equipment: [{ type: 'sled', x: 104 }, mirrorItem(createStrap('hand', [104, 44, 22]))],
       base: {
         position: [-16, 77],
         torsoPitch: -14,

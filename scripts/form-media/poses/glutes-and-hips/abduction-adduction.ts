@@ -1,7 +1,11 @@
 import { compose, reverseFrames, type Illustration, type PoseSet } from '../../illustration';
-import { HANDS_ON_HIPS } from '../../presets/arms';
-import { QUADRUPED, SEATED, SIDE_LYING, STANDING } from '../../presets/positions';
-import { BODYWEIGHT, createLoopBand, HANDS_AT_CHEST } from '../quads/lower-body-presets';
+import { HANDS_AT_CHEST, HANDS_ON_HIPS } from '../../presets/arms';
+import { createLoopBand } from '../../presets/bands';
+import { SEATED } from '../../presets/benches';
+import { QUADRUPED, SIDE_LYING } from '../../presets/floor';
+import { BODYWEIGHT } from '../../presets/implements';
+import { locateFromHand } from '../../presets/locations';
+import { STANDING } from '../../presets/standing';
 
 /** Returns a seated machine that opens the legs, with a pad on the given `face` of each knee. */
 function createHipMachine(face: 'outer' | 'inner'): Illustration {
@@ -14,7 +18,7 @@ function createHipMachine(face: 'outer' | 'inner'): Illustration {
       { type: 'handles' },
       {
         type: 'beam',
-        points: [[-6, 50], { landmark: 'hand', offset: [-8, 0] }],
+        points: [[-6, 50], locateFromHand(-8, 0)],
         width: 3.2,
         side: 'both',
       },
@@ -78,7 +82,12 @@ const SIDE_LYING_FROM_ABOVE = compose(SIDE_LYING, {
 });
 
 export const POSES: PoseSet = {
-  'machine-hip-abduction': createHipMachine('outer'),
+  'side-lying-hip-abduction': compose(SIDE_LYING, {
+    view: { yaw: 90, pitch: 16 },
+    highlightedSide: 'right',
+    end: { rightLeg: { angles: [[0, 124]] } },
+  }),
+  'machine-hip-abduction': compose(createHipMachine('outer'), { view: { yaw: 76, pitch: 46 } }),
   'machine-hip-adduction': compose(reverseFrames(createHipMachine('inner')), {
     thumbnail: 'start',
   }),
@@ -96,27 +105,39 @@ export const POSES: PoseSet = {
     end: { rightLeg: { angles: [[20, -24]] } },
   }),
   'seated-band-hip-abduction': compose(SEATED, HANDS_AT_CHEST, {
-    view: { yaw: 72, pitch: 24 },
+    view: { yaw: 48, pitch: 36 },
     supports: [{ type: 'bench', fromX: -18, toX: 12, width: 90 }],
     equipment: [createLoopBand('thigh', 35)],
     start: { legs: { jointDirection: [1, 1, -0.1] } },
     end: { legs: { jointDirection: [1, 1, 1.5] } },
   }),
   clamshell: compose(SIDE_LYING_FROM_ABOVE, {
+    view: { yaw: 114, pitch: 25 },
     highlightedSide: 'right',
     equipment: [createLoopBand('thigh', 35)],
     base: {
       legs: { plantarFlexion: 15 },
-      leftLeg: { target: [-2, 5, 62], jointDirection: [1, 0.04] },
+      leftLeg: { target: [-2, 5, 62], jointDirection: [1, 0.08] },
       rightLeg: { target: [-2, 13, 62] },
+      rightArm: { target: [32, 0, -28], hand: 'flat', jointDirection: [0, 1, 1] },
     },
     start: { rightLeg: { jointDirection: [1, 0.1] } },
     end: { rightLeg: { jointDirection: [0.6, 1] } },
   }),
   'fire-hydrant': compose(QUADRUPED, {
-    view: { yaw: -76, pitch: 22 },
+    view: { yaw: 72, pitch: 38 },
     highlightedSide: 'right',
-    end: { rightLeg: { angles: [[0, 80], -92], plantarFlexion: 40 } },
+    end: {
+      rightLeg: {
+        angles: [
+          [60, 80],
+          [-92, -10],
+        ],
+        plantarFlexion: 40,
+      },
+      torsoSpin: 8,
+      spineTwist: -8,
+    },
   }),
   'lateral-band-walk': compose(BAND_WALK, {
     view: { yaw: 68, pitch: 8 },

@@ -1,15 +1,15 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { BARBELL, TRAP_BAR } from '../../presets/implements';
-import { STANDING } from '../../presets/positions';
-import { DEADLIFT } from '../legs/deadlift';
-import { createSmithMachine, DUMBBELLS_AT_SIDES } from '../quads/lower-body-presets';
+import { DEADLIFT } from '../../presets/hinges';
+import { BARBELL, DUMBBELLS_AT_SIDES, SMITH_MACHINE, TRAP_BAR } from '../../presets/implements';
+import { locateFromHand } from '../../presets/locations';
+import { STANDING } from '../../presets/standing';
 
 const SUMO_STANCE: Illustration = {
   view: { yaw: 66, pitch: 10 },
   base: { legs: { target: [0, 0, 42], toeOut: 35, jointDirection: [1, 0.3, 0.9] } },
 };
 
-const FLOOR_PULL: Illustration = compose(STANDING, {
+const FLOOR_PULL = compose(STANDING, {
   thumbnail: 'start',
   start: { position: [-35, 52.7], torsoPitch: 50, neckFlexion: -16 },
 });
@@ -20,7 +20,7 @@ export const POSES: PoseSet = {
     end: { position: [-9, 89], arms: { reach: { angle: 11.5, halfWidth: 18 } } },
   }),
   'sumo-squat': compose(SUMO_STANCE, {
-    equipment: [{ type: 'dumbbell', at: { landmark: 'hand', offset: [2, -14] }, axis: [0, 1] }],
+    equipment: [{ type: 'dumbbell', at: locateFromHand(2, -14), axis: [0, 1] }],
     start: { position: [-6, 89], torsoPitch: 3, arms: { reach: { angle: 16, halfWidth: 6 } } },
     end: {
       position: [-20, 54],
@@ -44,9 +44,7 @@ export const POSES: PoseSet = {
     },
     end: { position: [-6, 93], arms: { reach: { angle: 18, halfWidth: 4.5 } } },
   }),
-  'smith-machine-deadlift': compose(DEADLIFT, createSmithMachine(127.5), {
-    end: { position: [-10, 94.2] },
-  }),
+  'smith-machine-deadlift': compose(DEADLIFT, SMITH_MACHINE, { end: { position: [-10, 94.2] } }),
   'jefferson-deadlift': compose(FLOOR_PULL, BARBELL, {
     view: { yaw: 52, pitch: 12 },
     base: {

@@ -1,20 +1,9 @@
-import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { compose, type PoseSet } from '../../illustration';
+import { ARMS_CROSSED } from '../../presets/arms';
+import { createBridge, SUPINE_ON_FLOOR } from '../../presets/floor';
 import { BARBELL } from '../../presets/implements';
-import { SUPINE_ON_FLOOR } from '../../presets/positions';
-import type { Pose } from '../../rig/pose';
-import { HANDS_AT_CHEST } from '../quads/lower-body-presets';
 
-/** Returns a supine torso that rises `incline` degrees from the shoulders, with the head on the floor. */
-export function createBridge(incline: number): Pose {
-  return {
-    anchor: 'shoulders',
-    position: [-50, 12],
-    torsoPitch: -90 - incline,
-    neckFlexion: incline * 1.5 - 13,
-  };
-}
-
-const GLUTE_BRIDGE: Illustration = compose(SUPINE_ON_FLOOR, {
+const GLUTE_BRIDGE = compose(SUPINE_ON_FLOOR, {
   base: { legs: { target: [47, 0] } },
   end: createBridge(26),
 });
@@ -32,10 +21,10 @@ export const POSES: PoseSet = {
     end: { leftLeg: { angles: [118] } },
   }),
   'frog-pump': compose(GLUTE_BRIDGE, {
-    view: { yaw: 16, pitch: 30 },
+    view: { yaw: 10, pitch: 17 },
     base: {
-      ...HANDS_AT_CHEST.base,
-      legs: { target: [44, 8, 8], plantarFlexion: 5, jointDirection: [0, 0.7, 1] },
+      legs: { target: [44, 8, 7], plantarFlexion: 5, jointDirection: [0, 0.8, 1] },
+      arms: ARMS_CROSSED,
     },
   }),
 };

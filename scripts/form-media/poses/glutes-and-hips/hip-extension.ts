@@ -1,30 +1,11 @@
-import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { QUADRUPED, STANDING } from '../../presets/positions';
-import { BACK_EXTENSION } from '../back/back-extension';
-import { createLoopBand } from '../quads/lower-body-presets';
-
-/** Faces a cable tower and holds it, with a cuff on the right ankle. */
-export const FACING_LOW_PULLEY: Illustration = compose(STANDING, {
-  highlightedSide: 'right',
-  supports: [
-    {
-      type: 'beam',
-      points: [
-        [58, 118, -24],
-        [58, 118, 24],
-      ],
-      width: 3.2,
-      tone: 'light',
-    },
-  ],
-  equipment: [{ type: 'cable', pulley: [50, 12, 9], attachment: 'ankleCuff', side: 'right' }],
-  base: {
-    position: [-8, 93.6],
-    torsoPitch: 30,
-    neckFlexion: -10,
-    arms: { target: [58, 118, 16], grip: 'pronated' },
-  },
-});
+import { compose, type PoseSet } from '../../illustration';
+import { createLoopBand } from '../../presets/bands';
+import { QUADRUPED } from '../../presets/floor';
+import { BACK_EXTENSION } from '../../presets/hinges';
+import { FACING_LOW_PULLEY } from '../../presets/leg-machines';
+import { locateFromHand } from '../../presets/locations';
+import { createBeam, createStrap, mirrorItem } from '../../presets/parts';
+import { STANDING } from '../../presets/standing';
 
 const KICKBACK_PIVOT = [-23, 146, -26] as const;
 const PENDULUM_PIVOT = [0, 111, -24] as const;
@@ -45,7 +26,7 @@ export const POSES: PoseSet = {
         hasPost: true,
       },
       { type: 'handles' },
-      { type: 'beam', points: [{ landmark: 'hand', offset: [0, -8] }, [76, 96]], side: 'both' },
+      mirrorItem(createBeam(locateFromHand(0, -8), [76, 96])),
     ],
     equipment: [
       { type: 'footPlate', length: 32, width: 22, side: 'right' },
@@ -55,7 +36,7 @@ export const POSES: PoseSet = {
         to: { landmark: 'sole', offset: [-6, -2] },
         side: 'right',
       },
-      { type: 'beam', points: [KICKBACK_PIVOT, [-23, 162, -26], [74, 162, -26]] },
+      createBeam(KICKBACK_PIVOT, [-23, 162, -26], [74, 162, -26]),
       { type: 'weightStack', x: 90, z: -26, height: 162 },
     ],
     base: {
@@ -84,14 +65,14 @@ export const POSES: PoseSet = {
     supports: [
       { type: 'bench', fromX: 11, toX: 62, height: 105, width: 34 },
       { type: 'handles' },
-      { type: 'beam', points: [[54, 78], { landmark: 'hand', offset: [0, -8] }], side: 'both' },
+      mirrorItem(createBeam([54, 78], locateFromHand(0, -8))),
     ],
     equipment: [
       { type: 'lever', pivot: PENDULUM_PIVOT, to: PENDULUM_END },
-      { type: 'beam', points: [PENDULUM_PIVOT, [18, 96, -14]] },
+      createBeam(PENDULUM_PIVOT, [18, 96, -14]),
       { type: 'plate', at: { ...PENDULUM_END, z: -30 }, axis: [0, 0, 1], radius: 15 },
-      { type: 'band', points: [PENDULUM_END, { ...PENDULUM_END, distance: 37, gap: 1 }] },
-      createLoopBand('shin', 37),
+      createStrap(PENDULUM_END, { ...PENDULUM_END, distance: 37, gap: 1 }),
+      { type: 'roller', at: { segment: 'shin', face: 'back', distance: 37, gap: 4 }, radius: 4 },
     ],
     base: {
       position: [0, 114.5],

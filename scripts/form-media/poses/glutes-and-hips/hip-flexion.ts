@@ -1,6 +1,7 @@
 import { compose, type PoseSet } from '../../illustration';
-import { STANDING, SUPINE_ON_FLOOR } from '../../presets/positions';
-import { HANDS_AT_CHEST } from '../quads/lower-body-presets';
+import { HANDS_AT_CHEST } from '../../presets/arms';
+import { SUPINE_ON_FLOOR } from '../../presets/floor';
+import { STANDING } from '../../presets/standing';
 
 export const POSES: PoseSet = {
   'cable-hip-flexion': compose(STANDING, HANDS_AT_CHEST, {

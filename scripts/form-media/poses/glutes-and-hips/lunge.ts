@@ -1,7 +1,7 @@
 import { compose, type PoseSet } from '../../illustration';
-import { STANDING } from '../../presets/positions';
-import { DUMBBELLS_AT_SIDES } from '../quads/lower-body-presets';
-import { LUNGE_BOTTOM } from '../quads/lunge';
+import { DUMBBELLS_AT_SIDES } from '../../presets/implements';
+import { LUNGE_BOTTOM } from '../../presets/squats';
+import { STANDING } from '../../presets/standing';
 
 export const POSES: PoseSet = {
   'curtsy-lunge': compose(STANDING, DUMBBELLS_AT_SIDES, {

@@ -1,4 +1,5 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { locateFromHand } from '../../presets/locations';
 
 const HINGE_THROUGH_LEGS: Illustration = {
   view: { yaw: 16, pitch: 3 },
@@ -20,8 +21,8 @@ export const POSES: PoseSet = {
   'kettlebell-swing': compose(SWING, { equipment: [{ type: 'kettlebell' }] }),
   'dumbbell-swing': compose(SWING, {
     equipment: [
-      { type: 'dumbbell', at: { landmark: 'hand', offset: [-7, -10] }, onlyIn: 'start' },
-      { type: 'dumbbell', at: { landmark: 'hand', offset: [12, -1.7] }, onlyIn: 'end' },
+      { type: 'dumbbell', at: locateFromHand(-7, -10), onlyIn: 'start' },
+      { type: 'dumbbell', at: locateFromHand(12, -1.7), onlyIn: 'end' },
     ],
   }),
   'cable-pull-through': compose(HINGE_THROUGH_LEGS, {

@@ -1,10 +1,15 @@
-import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { SUPINE_ON_FLOOR } from '../../presets/positions';
-import { createBridge } from '../glutes-and-hips/glute-bridge';
-import { createKneelingLean, KNEELING_ON_PAD } from '../quads/bodyweight-squat';
-import { HANDS_AT_CHEST } from '../quads/lower-body-presets';
+import { compose, type PoseSet } from '../../illustration';
+import { createSliders } from '../../presets/accessories';
+import { HANDS_AT_CHEST } from '../../presets/arms';
+import {
+  createBridge,
+  createKneelingLean,
+  KNEELING_ON_PAD,
+  SUPINE_ON_FLOOR,
+} from '../../presets/floor';
+import { createGluteHamDeveloper } from '../../presets/leg-machines';
 
-const SUPINE_ON_HEELS: Illustration = compose(SUPINE_ON_FLOOR, {
+const SUPINE_ON_HEELS = compose(SUPINE_ON_FLOOR, {
   base: { legs: { plantarFlexion: 5 } },
 });
 
@@ -28,39 +33,7 @@ export const POSES: PoseSet = {
     },
   }),
   'glute-ham-raise': compose(HANDS_AT_CHEST, {
-    supports: [
-      { type: 'roller', at: [12, 70], radius: 16 },
-      { type: 'roller', at: [-41, 102] },
-      { type: 'roller', at: [-41, 82.5] },
-      {
-        type: 'beam',
-        points: [
-          [-58, 72],
-          [-58, 108],
-        ],
-        width: 6,
-        tone: 'light',
-      },
-      {
-        type: 'beam',
-        points: [
-          [-41, 102],
-          [-58, 102],
-          [-58, 82.5],
-          [-41, 82.5],
-        ],
-        width: 4,
-      },
-      {
-        type: 'beam',
-        points: [
-          [-58, 48],
-          [12, 48],
-        ],
-      },
-      { type: 'post', top: [12, 58] },
-      { type: 'post', top: [-58, 74] },
-    ],
+    supports: createGluteHamDeveloper([12, 70], [-41, 92]),
     base: { anchor: 'knees' },
     start: { position: [-5, 93], torsoPitch: 88, legs: { angles: [-88, -90], plantarFlexion: 0 } },
     end: { position: [-7, 83], torsoPitch: 10, legs: { angles: [-10, -104], plantarFlexion: -10 } },
@@ -76,16 +49,7 @@ export const POSES: PoseSet = {
   'slider-leg-curl': compose(SUPINE_ON_HEELS, {
     thumbnail: 'start',
     view: { yaw: 8, pitch: 10 },
-    equipment: [
-      {
-        type: 'roller',
-        at: { landmark: 'ankle', offset: [3, -8.5] },
-        axis: [0, 1],
-        radius: 11,
-        width: 2,
-        side: 'both',
-      },
-    ],
+    equipment: [createSliders({ landmark: 'ankle', offset: [3, -8.5] }, 2)],
     start: { ...createBridge(26), legs: { target: [40, 10.5, 12], plantarFlexion: -15 } },
     end: { ...createBridge(10), legs: { target: [84, 9, 12], plantarFlexion: 15 } },
   }),

@@ -1,6 +1,7 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { SEATED } from '../../presets/benches';
 import { BAR_ON_BACK, LIGHT_BARBELL } from '../../presets/implements';
-import { createStance, SEATED } from '../../presets/positions';
+import { createStance } from '../../presets/standing';
 
 const GOOD_MORNING: Illustration = {
   start: createStance({ hipX: -2, kneeFlexion: 12, torsoPitch: 8 }),

@@ -1,26 +1,50 @@
-import { compose, type PoseSet } from '../../illustration';
-import { PRONE_ON_BENCH, PRONE_ON_FLOOR } from '../../presets/positions';
-import { FACING_LOW_PULLEY } from '../glutes-and-hips/hip-extension';
-import { createShinLever, LEG_EXTENSION, LYING_LEG_CURL } from '../legs/leg-machines';
-import { createLoopBand, isolateRightLeg } from '../quads/lower-body-presets';
+import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { createLoopBand } from '../../presets/bands';
+import { PRONE_ON_BENCH } from '../../presets/benches';
+import { PRONE_ON_FLOOR } from '../../presets/floor';
+import {
+  createShinLever,
+  FACING_LOW_PULLEY,
+  isolateRightLeg,
+  LEG_EXTENSION,
+} from '../../presets/leg-machines';
+import { locateFromHand } from '../../presets/locations';
+import { createBar, createBeam, mirrorItem } from '../../presets/parts';
+
+const LYING_LEG_CURL: Illustration = {
+  supports: [
+    {
+      type: 'bodyPad',
+      at: { segment: 'torso', face: 'front', distance: 27 },
+      length: 54,
+      hasPost: true,
+    },
+    {
+      type: 'bodyPad',
+      at: { segment: 'thigh', face: 'front', distance: 20, gap: -1 },
+      length: 38,
+      width: 36,
+      hasPost: true,
+    },
+    { type: 'handles' },
+    mirrorItem(createBeam([24, 34], 'hand')),
+  ],
+  equipment: createShinLever('back'),
+  base: { position: [0, 76], torsoPitch: 98, neckFlexion: -18, arms: { angles: [[10, 10], 70] } },
+  start: { legs: { angles: [-78, -82] } },
+  end: { legs: { angles: [-78, -192] } },
+};
 
 const THIGH_CLAMP = { segment: 'thigh', face: 'front', distance: 33 } as const;
 
 export const POSES: PoseSet = {
+  'lying-leg-curl': LYING_LEG_CURL,
   'seated-leg-curl': compose(LEG_EXTENSION, {
+    thumbnail: 'start',
     supports: [
       { type: 'seat', backLength: 66, seatLength: 30 },
       { type: 'bodyPad', at: THIGH_CLAMP, length: 20, width: 40 },
-      {
-        type: 'beam',
-        points: [
-          { ...THIGH_CLAMP, gap: 5, z: 17 },
-          { landmark: 'hand', offset: [0, 7] },
-        ],
-        width: 3.2,
-        tone: 'light',
-        side: 'both',
-      },
+      mirrorItem(createBar({ ...THIGH_CLAMP, gap: 5, z: 17 }, locateFromHand(0, 7))),
     ],
     equipment: [
       ...createShinLever('back'),
@@ -41,14 +65,8 @@ export const POSES: PoseSet = {
         width: 20,
         side: 'right',
       },
-      {
-        type: 'beam',
-        points: [
-          [14, 80, 8],
-          [52, 80],
-        ],
-      },
-      { type: 'beam', points: [{ landmark: 'hand', offset: [0, -8] }, [52, 108]], side: 'both' },
+      createBeam([14, 80, 8], [52, 80]),
+      mirrorItem(createBeam(locateFromHand(0, -8), [52, 108])),
       { type: 'handles' },
       { type: 'weightStack', x: 68 },
     ],
@@ -90,6 +108,7 @@ export const POSES: PoseSet = {
     end: { legs: { angles: [-88, [-168, -3]] } },
   }),
   'band-leg-curl': compose(PRONE_ON_FLOOR, {
+    view: { yaw: -34, pitch: 20 },
     equipment: [
       { type: 'post', top: [-128, 36] },
       { type: 'band', points: [[-128, 14], { segment: 'shin', face: 'front', distance: 38 }] },
@@ -106,6 +125,6 @@ export const POSES: PoseSet = {
       legs: { plantarFlexion: 30 },
     },
     start: { legs: { angles: [-87, -102] } },
-    end: { legs: { angles: [-87, -202] } },
+    end: { legs: { angles: [-87, -188] } },
   }),
 };

@@ -1,9 +1,16 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
 import { HANDS_ON_HIPS } from '../../presets/arms';
-import { DUMBBELLS, TRAP_BAR } from '../../presets/implements';
-import { createStance, STANDING } from '../../presets/positions';
-import { DEADLIFT, ROMANIAN_DEADLIFT } from '../legs/deadlift';
-import { createSmithMachine } from '../quads/lower-body-presets';
+import { BARBELL_PULL, DEADLIFT, LOCKOUT } from '../../presets/hinges';
+import { DUMBBELLS, SMITH_MACHINE, TRAP_BAR } from '../../presets/implements';
+import { createStance, STANDING } from '../../presets/standing';
+
+const ROMANIAN_DEADLIFT = compose(BARBELL_PULL, {
+  start: LOCKOUT,
+  end: {
+    ...createStance({ hipX: -34, kneeFlexion: 24, torsoPitch: 72 }),
+    arms: { reach: { angle: -12.5, halfWidth: 26 } },
+  },
+});
 
 /** Returns the hinge with straight arms at each frame's swing angle, `halfWidth` cm from the midline. */
 function createHinge(startAngle: number, endAngle: number, halfWidth: number): Illustration {
@@ -17,8 +24,9 @@ function createHinge(startAngle: number, endAngle: number, halfWidth: number): I
 const DUMBBELL_HINGE = compose(createHinge(17, -5, 21), DUMBBELLS);
 
 export const POSES: PoseSet = {
+  'romanian-deadlift': ROMANIAN_DEADLIFT,
   'dumbbell-romanian-deadlift': DUMBBELL_HINGE,
-  'smith-machine-romanian-deadlift': compose(createHinge(11.5, -10, 26), createSmithMachine(68)),
+  'smith-machine-romanian-deadlift': compose(createHinge(11.5, -10, 26), SMITH_MACHINE),
   'trap-bar-romanian-deadlift': compose(createHinge(2, -8, 31), TRAP_BAR, {
     view: { yaw: -22, pitch: 16 },
   }),
@@ -29,9 +37,11 @@ export const POSES: PoseSet = {
     equipment: [{ type: 'kettlebell', axis: [0, -1] }],
   }),
   'landmine-romanian-deadlift': compose(createHinge(14, -10, 4), {
+    view: { yaw: -26, pitch: 6 },
     equipment: [{ type: 'landmine', pivot: [160, 5] }],
     base: { arms: { grip: 'neutral' } },
-    start: { position: [-3, 94.1], torsoPitch: 5 },
+    start: { position: [-3, 94.1], torsoPitch: 5, arms: { reach: { angle: 19, halfWidth: 4 } } },
+    end: { torsoPitch: 68, arms: { reach: { angle: -4, halfWidth: 4 } } },
   }),
   'snatch-grip-romanian-deadlift': compose(createHinge(12.5, -13, 48), {
     view: { yaw: -56, pitch: 10 },

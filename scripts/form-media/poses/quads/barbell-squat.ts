@@ -1,11 +1,11 @@
-import { createPowerRack, createSmithMachine } from './lower-body-presets';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { BAR_IN_FRONT_RACK, BAR_ON_BACK, BARBELL } from '../../presets/implements';
-import { STANDING } from '../../presets/positions';
-import { SQUAT, UPRIGHT_SQUAT } from '../legs/squat';
+import { BAR_IN_FRONT_RACK, BAR_ON_BACK, BARBELL, SMITH_MACHINE } from '../../presets/implements';
+import { createPowerRack } from '../../presets/machine-parts';
+import { createBar, mirrorItem } from '../../presets/parts';
+import { SQUAT, UPRIGHT_SQUAT } from '../../presets/squats';
+import { STANDING } from '../../presets/standing';
 
 const BACK_SQUAT = compose(SQUAT, BAR_ON_BACK, { rules: ['barOverMidFoot'] });
-
 const YOKE_CENTER = { segment: 'torso', face: 'back', distance: 55, gap: 4 } as const;
 const YOKE_FRONT = { segment: 'torso', face: 'front', distance: 48, gap: 4, z: 12 } as const;
 
@@ -20,17 +20,13 @@ const SAFETY_BAR: Illustration = {
       tone: 'light',
       side: 'both',
     },
-    {
-      type: 'beam',
-      points: [YOKE_FRONT, { ...YOKE_FRONT, distance: 30, gap: 18 }],
-      width: 3.2,
-      tone: 'light',
-      side: 'both',
-    },
+    mirrorItem(createBar(YOKE_FRONT, { ...YOKE_FRONT, distance: 30, gap: 18 })),
   ],
 };
 
 export const POSES: PoseSet = {
+  'barbell-back-squat': compose(SQUAT, BAR_ON_BACK, { rules: ['barOverMidFoot'] }),
+  'front-squat': compose(UPRIGHT_SQUAT, BAR_IN_FRONT_RACK, { rules: ['barOverMidFoot'] }),
   'low-bar-squat': compose(BACK_SQUAT, {
     base: { arms: { onTorso: [-13.4, 47, 46], jointDirection: [-0.6, -1, 0.2] } },
     start: { position: [-3, 93.6], torsoPitch: 17 },
@@ -101,18 +97,7 @@ export const POSES: PoseSet = {
     end: { torsoPitch: 28 },
   }),
   'hatfield-squat': compose(UPRIGHT_SQUAT, SAFETY_BAR, {
-    supports: [
-      { type: 'post', top: [40, 170, -40] },
-      {
-        type: 'beam',
-        points: [
-          [40, 106, -40],
-          [40, 106, 30],
-        ],
-        width: 3.2,
-        tone: 'light',
-      },
-    ],
+    supports: [{ type: 'post', top: [40, 170, -40] }, createBar([40, 106, -40], [40, 106, 30])],
     base: { arms: { target: [40, 106, 22], grip: 'pronated' } },
     start: { torsoPitch: 5 },
   }),
@@ -122,11 +107,11 @@ export const POSES: PoseSet = {
     start: { position: [13, 91.2], torsoPitch: 15 },
     end: { position: [-25, 41], torsoPitch: 20 },
   }),
-  'smith-machine-squat': compose(BACK_SQUAT, createSmithMachine(), {
+  'smith-machine-squat': compose(BACK_SQUAT, SMITH_MACHINE, {
     start: { position: [-16, 93.3], torsoPitch: 8 },
     end: { position: [-33, 44], torsoPitch: 26 },
   }),
-  'smith-machine-front-squat': compose(UPRIGHT_SQUAT, BAR_IN_FRONT_RACK, createSmithMachine(), {
+  'smith-machine-front-squat': compose(UPRIGHT_SQUAT, BAR_IN_FRONT_RACK, SMITH_MACHINE, {
     base: { legs: { target: [4, 0, 20] } },
     end: { torsoPitch: 17 },
   }),

@@ -1,9 +1,9 @@
-import { HANDS_AT_CHEST } from './lower-body-presets';
 import type { Equipment } from '../../equipment/build-equipment';
-import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { ARMS_CROSSED, HANDS_ON_HIPS } from '../../presets/arms';
-import type { Pose, Side } from '../../rig/pose';
-import { UPRIGHT_SQUAT } from '../legs/squat';
+import { compose, type PoseSet } from '../../illustration';
+import { ARMS_CROSSED, HANDS_AT_CHEST, HANDS_ON_HIPS } from '../../presets/arms';
+import { createKneelingLean, KNEELING_ON_PAD } from '../../presets/floor';
+import { UPRIGHT_SQUAT } from '../../presets/squats';
+import type { Side } from '../../rig/pose';
 
 /** Returns a band that runs from a post in front of the figure around the back of the knee. */
 function createKneeBand(side: Side | 'both'): Equipment[] {
@@ -14,21 +14,6 @@ function createKneeBand(side: Side | 'both'): Equipment[] {
     { type: 'band', points: [[62, 49], ...loop, [62, 46]], side },
   ];
 }
-
-/** Returns a body that is straight from the knees up, kneeling at x = 0 on a 4 cm pad. */
-export function createKneelingLean(torsoPitch: number): Pose {
-  return {
-    anchor: 'knees',
-    position: [0, 9.5],
-    torsoPitch,
-    legs: { angles: [-torsoPitch, -89], plantarFlexion: 62 },
-  };
-}
-
-export const KNEELING_ON_PAD: Illustration = {
-  supports: [{ type: 'box', fromX: -66, toX: 16, height: 4 }],
-  start: createKneelingLean(0),
-};
 
 export const POSES: PoseSet = {
   'bodyweight-squat': compose(UPRIGHT_SQUAT, { end: { torsoPitch: 30, arms: { angles: [90] } } }),

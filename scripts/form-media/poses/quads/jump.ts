@@ -1,5 +1,5 @@
 import type { PoseSet } from '../../illustration';
-import { createStance } from '../../presets/positions';
+import { createStance } from '../../presets/standing';
 import type { Pose } from '../../rig/pose';
 
 const COUNTERMOVEMENT: Pose = {

@@ -1,5 +1,7 @@
-import { isolateRightLeg } from './lower-body-presets';
 import type { PoseSet } from '../../illustration';
-import { LEG_EXTENSION } from '../legs/leg-machines';
+import { isolateRightLeg, LEG_EXTENSION } from '../../presets/leg-machines';
 
-export const POSES: PoseSet = { 'single-leg-extension': isolateRightLeg(LEG_EXTENSION) };
+export const POSES: PoseSet = {
+  'leg-extension': LEG_EXTENSION,
+  'single-leg-extension': isolateRightLeg(LEG_EXTENSION),
+};

@@ -1,20 +1,11 @@
-import { isolateRightLeg } from './lower-body-presets';
-import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { LEG_PRESS } from '../legs/leg-machines';
-
-/** A reclined seat with side handles, in front of a weight stack. */
-export const SELECTORIZED_SEAT: Illustration = {
-  supports: [
-    { type: 'seat', backLength: 72, seatLength: 32, seatTilt: 8 },
-    { type: 'handles' },
-    { type: 'weightStack', x: -66, height: 130 },
-  ],
-  base: { position: [0, 55], torsoPitch: -24, neckFlexion: 14, arms: { target: [-2, 43, 27] } },
-};
+import { compose, type PoseSet } from '../../illustration';
+import { isolateRightLeg, LEG_PRESS, SELECTORIZED_SEAT } from '../../presets/leg-machines';
+import { createBeam } from '../../presets/parts';
 
 const CARRIAGE = { landmark: 'sole', offset: [9, -46] } as const;
 
 export const POSES: PoseSet = {
+  'leg-press': compose(LEG_PRESS, { thumbnail: 'start' }),
   'seated-leg-press': compose(SELECTORIZED_SEAT, {
     thumbnail: 'start',
     equipment: [
@@ -29,13 +20,7 @@ export const POSES: PoseSet = {
         ],
         tone: 'light',
       },
-      {
-        type: 'beam',
-        points: [
-          [4, 25],
-          [120, 25],
-        ],
-      },
+      createBeam([4, 25], [120, 25]),
       { type: 'post', top: [110, 25] },
     ],
     base: { legs: { footPitch: -86, toeOut: 0 } },

@@ -1,15 +1,18 @@
-import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { compose, type PoseSet } from '../../illustration';
 import { DUMBBELLS, GOBLET_DUMBBELL } from '../../presets/implements';
-import { UPRIGHT_SQUAT } from '../legs/squat';
+import { locateFromHand } from '../../presets/locations';
+import { createBar, mirrorItem } from '../../presets/parts';
+import { UPRIGHT_SQUAT } from '../../presets/squats';
 
-const FRONT_LOADED_SQUAT: Illustration = compose(UPRIGHT_SQUAT, {
+const FRONT_LOADED_SQUAT = compose(UPRIGHT_SQUAT, {
   view: { yaw: 56, pitch: 10 },
   base: { arms: { space: 'torso', jointDirection: [0.2, -1, 0.2] } },
 });
 
 export const POSES: PoseSet = {
+  'goblet-squat': compose(UPRIGHT_SQUAT, GOBLET_DUMBBELL),
   'kettlebell-goblet-squat': compose(FRONT_LOADED_SQUAT, {
-    equipment: [{ type: 'kettlebell', at: { landmark: 'hand', offset: [1, 6] }, axis: [0.2, -1] }],
+    equipment: [{ type: 'kettlebell', at: locateFromHand(1, 6), axis: [0.2, -1] }],
     base: { arms: { onTorso: [24, 47, 9.5] } },
   }),
   'dumbbell-squat': compose(UPRIGHT_SQUAT, DUMBBELLS, {
@@ -37,20 +40,9 @@ export const POSES: PoseSet = {
   }),
   'cyclist-squat': compose(GOBLET_DUMBBELL, {
     supports: [
-      {
-        type: 'beam',
-        points: [
-          [-4, 3, 9],
-          [-15, 5, 9],
-          [-15, 8.4, 9],
-          [5, 1.5, 9],
-          [-15, 1.5, 9],
-          [-15, 5, 9],
-        ],
-        width: 4,
-        tone: 'light',
-        side: 'both',
-      },
+      mirrorItem(
+        createBar([-4, 3, 9], [-15, 5, 9], [-15, 8.4, 9], [5, 1.5, 9], [-15, 1.5, 9], [-15, 5, 9]),
+      ),
     ],
     base: { legs: { target: [0, 5, 9], footPitch: 20, toeOut: 4 } },
     start: { position: [-3, 101.3] },

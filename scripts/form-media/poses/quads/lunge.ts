@@ -1,23 +1,14 @@
-import {
-  BODYWEIGHT,
-  createSmithMachine,
-  DUMBBELLS_AT_SIDES,
-  HANDS_AT_CHEST,
-} from './lower-body-presets';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { BAR_ON_BACK, GOBLET_DUMBBELL } from '../../presets/implements';
-import { STANDING } from '../../presets/positions';
-import type { Pose } from '../../rig/pose';
-
-const REAR_FOOT_X = -96;
-
-/** The right foot is forward, at x = 0. */
-export const LUNGE_BOTTOM: Pose = {
-  position: [-43, 53],
-  torsoPitch: 7,
-  rightLeg: { target: [0, 0], toeOut: 0 },
-  leftLeg: { target: [REAR_FOOT_X, 0], heelRaise: 65 },
-};
+import { HANDS_AT_CHEST } from '../../presets/arms';
+import {
+  BAR_ON_BACK,
+  BODYWEIGHT,
+  DUMBBELLS_AT_SIDES,
+  GOBLET_DUMBBELL,
+  SMITH_MACHINE,
+} from '../../presets/implements';
+import { LUNGE_BOTTOM, REAR_FOOT_X } from '../../presets/squats';
+import { STANDING } from '../../presets/standing';
 
 const FORWARD_LUNGE: Illustration = {
   start: { position: [REAR_FOOT_X - 3, 94.1], torsoPitch: 3, legs: { target: [REAR_FOOT_X, 0] } },
@@ -60,7 +51,7 @@ export const POSES: PoseSet = {
   'reverse-lunge': compose(REVERSE_LUNGE, BODYWEIGHT),
   'dumbbell-reverse-lunge': compose(REVERSE_LUNGE, DUMBBELLS_AT_SIDES),
   'barbell-reverse-lunge': compose(REVERSE_LUNGE, BAR_ON_BACK),
-  'smith-machine-reverse-lunge': compose(STANDING, BAR_ON_BACK, createSmithMachine(), {
+  'smith-machine-reverse-lunge': compose(STANDING, BAR_ON_BACK, SMITH_MACHINE, {
     start: { position: [-20, 93.2], torsoPitch: 6 },
     end: { ...LUNGE_BOTTOM, position: [-34, 53], torsoPitch: 20, neckFlexion: -10 },
   }),

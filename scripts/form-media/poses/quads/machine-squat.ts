@@ -1,70 +1,15 @@
-import type { Equipment } from '../../equipment/build-equipment';
-import type { SurfaceLocation } from '../../equipment/locations';
-import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { UPRIGHT_SQUAT } from '../legs/squat';
-
-/** Rails and levers are on the far side, where they do not hide the body. */
-const FRAME_Z = -26;
-
-function locateOnTorso(
-  face: 'front' | 'back',
-  distance: number,
-  gap: number,
-  z = FRAME_Z,
-): SurfaceLocation {
-  return { segment: 'torso', face, distance, gap, z };
-}
-
-function createLoadedPeg(at: SurfaceLocation): Equipment {
-  return { type: 'plate', at: { ...at, z: FRAME_Z - 8 }, axis: [0, 0, 1], radius: 19 };
-}
-
-const SHOULDER_PADS: Equipment[] = [
-  {
-    type: 'beam',
-    points: [locateOnTorso('back', 59, 8, 14), locateOnTorso('front', 59, 6, 14)],
-    width: 8,
-    tone: 'light',
-    side: 'both',
-  },
-  { type: 'beam', points: [locateOnTorso('front', 59, 6, 14), 'hand'], width: 3.2, side: 'both' },
-];
-
-const BACK_PAD: Equipment = { type: 'bodyPad', at: locateOnTorso('back', 30, 0.5, 0), length: 76 };
-
-export const SQUAT_CARRIAGE: Equipment[] = [...SHOULDER_PADS, BACK_PAD];
-
-const PLATFORM: Equipment[] = [
-  { type: 'footPlate' },
-  { type: 'post', top: { landmark: 'sole', offset: [3, -8] } },
-];
-
-const MACHINE_SQUAT: Illustration = {
-  supports: [...SQUAT_CARRIAGE, ...PLATFORM],
-  base: {
-    arms: { onTorso: [22, 53, 21], space: 'torso', jointDirection: [0, -1, 0.3] },
-    legs: { toeOut: 0 },
-  },
-};
-
-export const HACK_SQUAT = compose(MACHINE_SQUAT, {
-  equipment: [
-    {
-      type: 'beam',
-      points: [
-        [44, 2.5],
-        [-14, 2.5],
-        [-112, 119.5],
-      ],
-      width: 6,
-    },
-    { type: 'post', top: [-104, 110] },
-    createLoadedPeg(locateOnTorso('back', 40, 20)),
-  ],
-  base: { torsoPitch: -40, neckFlexion: 6, legs: { target: [40, 22, 16], footPitch: -28 } },
-  start: { position: [-41.3, 72.8] },
-  end: { position: [-7.7, 32.6] },
-});
+import { compose, type PoseSet } from '../../illustration';
+import { createBar, createBeam, createStrap, mirrorItem } from '../../presets/parts';
+import {
+  createCarriagePlate,
+  FRAME_Z,
+  HACK_SQUAT,
+  locateOnTorso,
+  MACHINE_SQUAT,
+  PLATFORM,
+  SHOULDER_PADS,
+} from '../../presets/squat-machines';
+import { UPRIGHT_SQUAT } from '../../presets/squats';
 
 const PENDULUM_PIVOT = [95, 100, FRAME_Z] as const;
 const V_SQUAT_PIVOT = [-115, 70, FRAME_Z] as const;
@@ -98,7 +43,7 @@ export const POSES: PoseSet = {
         ],
         tone: 'light',
       },
-      createLoadedPeg(locateOnTorso('front', 46, 28)),
+      createCarriagePlate(locateOnTorso('front', 46, 28)),
     ],
     base: { torsoPitch: 42, neckFlexion: -14, legs: { target: [0, 16, 17], footPitch: 20 } },
     start: { position: [6, 111] },
@@ -107,16 +52,10 @@ export const POSES: PoseSet = {
   'pendulum-squat': compose(MACHINE_SQUAT, {
     equipment: [
       { type: 'lever', pivot: PENDULUM_PIVOT, to: locateOnTorso('back', 58, 28) },
-      { type: 'beam', points: [locateOnTorso('back', 58, 28), locateOnTorso('back', 12, 7, 0)] },
+      createBeam(locateOnTorso('back', 58, 28), locateOnTorso('back', 12, 7, 0)),
       { type: 'post', top: PENDULUM_PIVOT },
-      {
-        type: 'beam',
-        points: [
-          [-40, 2.5, FRAME_Z],
-          [95, 2.5, FRAME_Z],
-        ],
-      },
-      createLoadedPeg(locateOnTorso('back', 58, 28)),
+      createBeam([-40, 2.5, FRAME_Z], [95, 2.5, FRAME_Z]),
+      createCarriagePlate(locateOnTorso('back', 58, 28)),
     ],
     base: { legs: { target: [43, 23.4, 15], footPitch: -25 } },
     start: { position: [-14, 99], torsoPitch: -15 },
@@ -127,14 +66,8 @@ export const POSES: PoseSet = {
       { type: 'lever', pivot: V_SQUAT_PIVOT, to: locateOnTorso('back', 52, 8, 0) },
       { type: 'lever', pivot: V_SQUAT_PIVOT, to: locateOnTorso('back', 4, 8, 0) },
       { type: 'post', top: V_SQUAT_PIVOT },
-      {
-        type: 'beam',
-        points: [
-          [-115, 2.5, FRAME_Z],
-          [20, 2.5, FRAME_Z],
-        ],
-      },
-      createLoadedPeg(locateOnTorso('back', 30, 37)),
+      createBeam([-115, 2.5, FRAME_Z], [20, 2.5, FRAME_Z]),
+      createCarriagePlate(locateOnTorso('back', 30, 37)),
     ],
     base: { legs: { target: [21, 14.2, 17], footPitch: -12 } },
     start: { position: [-18, 100.6], torsoPitch: -15 },
@@ -155,18 +88,8 @@ export const POSES: PoseSet = {
         tone: 'light',
         side: 'both',
       },
-      { type: 'band', points: [locateOnTorso('front', 4, 4, 0), [20, 14]] },
-      {
-        type: 'beam',
-        points: [
-          [28, 116, 20],
-          [52, 116, 20],
-          [52, 116, 0],
-        ],
-        width: 3.6,
-        tone: 'light',
-        side: 'both',
-      },
+      createStrap(locateOnTorso('front', 4, 4, 0), [20, 14]),
+      mirrorItem(createBar([28, 116, 20], [52, 116, 20], [52, 116, 0])),
       { type: 'weightStack', x: 68, raisedIn: 'start' },
     ],
     base: { arms: { target: [34, 116, 20] }, legs: { target: [0, 14, 22] } },

@@ -1,6 +1,5 @@
-import { BODYWEIGHT, DUMBBELLS_AT_SIDES } from './lower-body-presets';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { BAR_ON_BACK } from '../../presets/implements';
+import { BAR_ON_BACK, BODYWEIGHT, DUMBBELLS_AT_SIDES } from '../../presets/implements';
 
 const BOX_HEIGHT = 42;
 

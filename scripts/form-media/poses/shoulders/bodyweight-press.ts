@@ -1,10 +1,8 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { createPlank } from '../../presets/positions';
-import { TUCKED_LEGS } from '../back/gymnastics';
-import { createGripBar } from '../back/machine-parts';
-import { PUSH_UP } from '../chest/push-up';
-
-const PARALLETTE_HEIGHT = 24;
+import { PARALLETTE_HEIGHT, PARALLETTES } from '../../presets/accessories';
+import { PUSH_UP } from '../../presets/calisthenics';
+import { createPlank } from '../../presets/floor';
+import { TUCKED_LEGS } from '../../presets/legs';
 
 const WALL_HANDSTAND: Illustration = {
   view: { yaw: -24, pitch: 4 },
@@ -57,13 +55,7 @@ export const POSES: PoseSet = {
   }),
   'tuck-planche': {
     view: { yaw: 16, pitch: 8 },
-    supports: [
-      { ...createGripBar([-22, PARALLETTE_HEIGHT, 27], [22, PARALLETTE_HEIGHT, 27]), side: 'both' },
-      ...[-19, 19].map((x) => ({
-        ...createGripBar([x, 2, 19], [x, PARALLETTE_HEIGHT, 27], [x, 2, 35]),
-        side: 'both' as const,
-      })),
-    ],
+    supports: PARALLETTES,
     rules: ['straightArms'],
     base: { anchor: 'shoulders', neckFlexion: -22, arms: { target: [0, PARALLETTE_HEIGHT, 27] } },
     start: {

@@ -1,7 +1,8 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { BAND_UNDER_FEET } from '../../presets/bands';
+import { createInclineBench } from '../../presets/benches';
 import { DUMBBELLS, LIGHT_BARBELL } from '../../presets/implements';
-import { createInclineBench, STANDING } from '../../presets/positions';
-import { BAND_UNDER_FEET } from '../back/bands';
+import { STANDING } from '../../presets/standing';
 
 function createFrontRaise(halfWidth: number, endAngle: number): Illustration {
   return compose(STANDING, {
@@ -14,12 +15,14 @@ function createFrontRaise(halfWidth: number, endAngle: number): Illustration {
 }
 
 export const POSES: PoseSet = {
-  'dumbbell-front-raise': compose(createFrontRaise(20, 90), DUMBBELLS),
+  'dumbbell-front-raise': compose(createFrontRaise(20, 90), DUMBBELLS, { framing: 'upperBody' }),
   'barbell-front-raise': compose(createFrontRaise(23, 106), LIGHT_BARBELL, {
     view: 'side',
+    framing: 'upperBody',
   }),
   'plate-front-raise': compose(createFrontRaise(19, 106), {
     view: 'front-quarter',
+    framing: 'upperBody',
     equipment: [{ type: 'plate', radius: 19 }],
     base: { arms: { grip: 'neutral' } },
   }),

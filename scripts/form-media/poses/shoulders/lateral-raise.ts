@@ -1,16 +1,25 @@
-import { LEFT_HAND_ON_HIP } from './dumbbell-press';
-import { LATERAL_RAISE } from './raise';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { isolateRightArm, poseArms } from '../../presets/arms';
+import { BAND_UNDER_FEET } from '../../presets/bands';
+import { createInclineBench, SEATED } from '../../presets/benches';
 import { DUMBBELLS, RIGHT_DUMBBELL } from '../../presets/implements';
-import { createInclineBench, SEATED, STANDING } from '../../presets/positions';
-import { BAND_UNDER_FEET } from '../back/bands';
-import { createBeam, createGripBar } from '../back/machine-parts';
+import { locateFromHand } from '../../presets/locations';
+import { createCablePair } from '../../presets/machine-parts';
+import { createBar, createBeam, mirrorItem } from '../../presets/parts';
+import { STANDING } from '../../presets/standing';
+
+const LATERAL_RAISE: Illustration = {
+  view: 'front',
+  base: { arms: { thumbDirection: [1, 0, 0] } },
+  start: poseArms([0, 12], [12, 10]),
+  end: poseArms([60, 84], [90, 80]),
+};
 
 const STANDING_RAISE = compose(STANDING, LATERAL_RAISE);
-const ONE_ARM_RAISE = compose(STANDING_RAISE, LEFT_HAND_ON_HIP);
+const ONE_ARM_RAISE = compose(STANDING_RAISE, isolateRightArm());
 
 /** The left hand holds an upright at z = -40. */
-const LEAN_AWAY_RAISE: Illustration = compose(ONE_ARM_RAISE, {
+const LEAN_AWAY_RAISE = compose(ONE_ARM_RAISE, {
   base: {
     position: [-4, 88, 20],
     torsoRoll: 20,
@@ -40,6 +49,7 @@ const ARM_PAD = { segment: 'upperArm', face: 'outer', distance: 25, gap: 5 } as 
 const MACHINE_PIVOT = [-24, 103, 18] as const;
 
 export const POSES: PoseSet = {
+  'lateral-raise': compose(STANDING, LATERAL_RAISE, DUMBBELLS),
   'seated-lateral-raise': compose(SEATED, LATERAL_RAISE, DUMBBELLS, {
     view: { yaw: 64, pitch: 8 },
     base: { legs: { target: [50, 0, 14] } },
@@ -77,17 +87,18 @@ export const POSES: PoseSet = {
     },
   }),
   'lu-raise': compose(STANDING_RAISE, {
+    framing: 'upperBody',
     equipment: [
       {
         type: 'plate',
-        at: { landmark: 'hand', offset: [-3, -7, 2] },
+        at: locateFromHand(-3, -7, 2),
         radius: 12,
         side: 'both',
         onlyIn: 'start',
       },
       {
         type: 'plate',
-        at: { landmark: 'hand', offset: [-3, 7, -3] },
+        at: locateFromHand(-3, 7, -3),
         radius: 12,
         side: 'both',
         onlyIn: 'end',
@@ -153,12 +164,12 @@ export const POSES: PoseSet = {
     equipment: [
       { type: 'roller', at: ARM_PAD, axis: [1, 0], width: 24, side: 'both' },
       { type: 'roller', at: MACHINE_PIVOT, axis: [1, 0], radius: 10, width: 5, side: 'both' },
-      { ...createGripBar(MACHINE_PIVOT, { ...ARM_PAD, offset: [-24, 0] }, ARM_PAD), side: 'both' },
+      mirrorItem(createBar(MACHINE_PIVOT, { ...ARM_PAD, offset: [-24, 0] }, ARM_PAD)),
       createBeam(MACHINE_PIVOT, [-26, 103, -68]),
       { type: 'post', top: [-26, 103] },
       { type: 'weightStack', x: -24, z: -84, height: 150 },
     ],
-    start: { arms: { angles: [[2, 12], 84] } },
+    start: poseArms([2, 12], 84),
     end: {
       arms: {
         angles: [
@@ -171,19 +182,20 @@ export const POSES: PoseSet = {
   }),
   'band-lateral-raise': compose(STANDING_RAISE, { equipment: [BAND_UNDER_FEET] }),
   'landmine-lateral-raise': compose(ONE_ARM_RAISE, {
-    view: { yaw: 104, pitch: 6 },
+    view: { yaw: -70, pitch: 8 },
+    framing: 'figure',
     equipment: [{ type: 'landmine', pivot: [-10, 5, 190], side: 'right' }],
     start: { rightArm: { target: [28, 95, -7], protraction: 5, jointDirection: [1, 0, 1] } },
     end: { rightArm: { target: [44, 164, 54] } },
   }),
-  'cable-y-raise': compose(STANDING_RAISE, {
-    equipment: [{ type: 'cable', pulley: [36, 16, -66], side: 'both' }],
+  'cable-y-raise': compose(STANDING_RAISE, createCablePair([36, 16, -66]), {
+    framing: 'scene',
     start: {
       rightArm: { reach: { angle: 28, halfWidth: -6 } },
       leftArm: { reach: { angle: 21, halfWidth: -6 } },
       arms: { protraction: 4 },
     },
-    end: { arms: { angles: [[152, 40]] } },
+    end: poseArms([152, 40]),
   }),
   'dumbbell-scaption': compose(STANDING_RAISE, DUMBBELLS, {
     view: { yaw: 76, pitch: 14 },

@@ -1,9 +1,12 @@
-import { LEFT_HAND_ON_HIP } from './dumbbell-press';
-import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { KNEELING, SEATED_WITH_BACKREST, SPLIT_STANCE, STANDING } from '../../presets/positions';
-import { createBeam, createLeverArms } from '../back/machine-parts';
+import { compose, type PoseSet } from '../../illustration';
+import { isolateRightArm } from '../../presets/arms';
+import { SEATED_WITH_BACKREST } from '../../presets/benches';
+import { KNEELING } from '../../presets/floor';
+import { createLeverArms } from '../../presets/machine-parts';
+import { createBeam } from '../../presets/parts';
+import { SPLIT_STANCE, STANDING } from '../../presets/standing';
 
-const LANDMINE_PRESS: Illustration = compose(LEFT_HAND_ON_HIP, {
+const LANDMINE_PRESS = compose(isolateRightArm(), {
   view: { yaw: 16, pitch: 4 },
   start: { rightArm: { onTorso: [21, 47, 19], distalAngle: 160 } },
   end: {
@@ -22,6 +25,7 @@ export const POSES: PoseSet = {
     equipment: [{ type: 'landmine', pivot: [180, 5, 18], side: 'right' }],
   }),
   'half-kneeling-landmine-press': compose(KNEELING, LANDMINE_PRESS, {
+    framing: 'figure',
     equipment: [{ type: 'landmine', pivot: [196, 5, 18], side: 'right' }],
     base: { leftLeg: { target: [50, 0], plantarFlexion: undefined } },
     end: { rightArm: { reach: { angle: 128, halfWidth: 18 } } },

@@ -1,9 +1,17 @@
-import { POSES as REAR_DELT_POSES } from './rear-delt';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { poseArms } from '../../presets/arms';
+import { createAnchoredBand } from '../../presets/bands';
+import { createBackwardLean, RING_ROW } from '../../presets/calisthenics';
 import { DUMBBELLS, LIGHT_BARBELL } from '../../presets/implements';
-import { createStance } from '../../presets/positions';
-import { createAnchoredBand } from '../back/bands';
-import { createBackwardLean, RING_ROW } from '../back/inverted-row';
+import { createStance, SPLIT_STANCE } from '../../presets/standing';
+
+const FACE_PULL = compose(SPLIT_STANCE, {
+  view: { yaw: -32, pitch: 8 },
+  equipment: [{ type: 'cable', pulley: [108, 172], attachment: 'rope' }],
+  base: { torsoPitch: -4 },
+  start: { arms: { reach: { angle: 106, halfWidth: 9 }, protraction: 2 } },
+  end: { arms: { onTorso: [10, 70, 27], jointDirection: [-0.4, 0, 1], protraction: -2 } },
+});
 
 const REAR_DELT_ROW: Illustration = {
   view: { yaw: 56, pitch: 20 },
@@ -16,12 +24,13 @@ const REAR_DELT_ROW: Illustration = {
 };
 
 export const POSES: PoseSet = {
+  'face-pull': compose(FACE_PULL, { framing: 'upperBody' }),
   'dumbbell-rear-delt-row': compose(REAR_DELT_ROW, DUMBBELLS, {
     start: { arms: { reach: { angle: 0, halfWidth: 22 } } },
-    end: { arms: { angles: [[0, 90], 0] } },
+    end: poseArms([0, 90], 0),
   }),
   'barbell-rear-delt-row': compose(REAR_DELT_ROW, LIGHT_BARBELL),
-  'band-face-pull': compose(REAR_DELT_POSES['face-pull'] ?? {}, createAnchoredBand(104, 164)),
+  'band-face-pull': compose(FACE_PULL, createAnchoredBand(104, 164)),
   'ring-face-pull': compose(RING_ROW, {
     thumbnail: 'end',
     supports: [{ type: 'ring', anchor: [22, 206, 24], side: 'both' }],

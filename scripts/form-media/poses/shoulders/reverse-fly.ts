@@ -1,11 +1,36 @@
-import { LEFT_HAND_ON_HIP } from './dumbbell-press';
-import { REVERSE_FLY } from './rear-delt';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { isolateRightArm, poseArms } from '../../presets/arms';
+import { BAND_BETWEEN_HANDS } from '../../presets/bands';
+import { PRONE_ON_INCLINE, SEATED } from '../../presets/benches';
+import { SIDE_LYING } from '../../presets/floor';
 import { DUMBBELLS, RIGHT_DUMBBELL } from '../../presets/implements';
-import { HINGED, PRONE_ON_INCLINE, SEATED, SIDE_LYING, STANDING } from '../../presets/positions';
-import { BAND_BETWEEN_HANDS } from '../back/bands';
-import { createBeam, createGripBar } from '../back/machine-parts';
-import { SEAT_AND_CHEST_PAD } from '../back/machine-row';
+import { locateFromHand } from '../../presets/locations';
+import { createCablePair, SEAT_AND_CHEST_PAD } from '../../presets/machine-parts';
+import { createBar, createBeam, mirrorItem } from '../../presets/parts';
+import { HINGED, STANDING } from '../../presets/standing';
+
+const REVERSE_FLY: Illustration = {
+  view: { yaw: 62, pitch: 24 },
+  base: { arms: { thumbDirection: [1, 0, 0] } },
+  start: {
+    arms: {
+      angles: [
+        [0, 4],
+        [0, -10],
+      ],
+      protraction: 2,
+    },
+  },
+  end: {
+    arms: {
+      angles: [
+        [0, 90],
+        [10, 72],
+      ],
+      protraction: -2,
+    },
+  },
+};
 
 const UPRIGHT_REVERSE_FLY: Illustration = {
   view: { yaw: -62, pitch: 20 },
@@ -25,58 +50,43 @@ const UPRIGHT_REVERSE_FLY: Illustration = {
 const FLY_PIVOT = [6, 168, 16] as const;
 
 export const POSES: PoseSet = {
+  'reverse-fly': compose(HINGED, REVERSE_FLY, DUMBBELLS, { view: { yaw: 74, pitch: 12 } }),
   'seated-reverse-fly': compose(SEATED, REVERSE_FLY, DUMBBELLS, {
     view: { yaw: 66, pitch: 18 },
     supports: [{ type: 'bench', fromX: -60, toX: 12 }],
     base: { torsoPitch: 52, spineFlexion: 18, neckFlexion: -10, legs: { target: [62, 0, 11] } },
-    start: {
-      arms: {
-        angles: [
-          [-6, 8],
-          [-6, 2],
-        ],
-      },
-    },
+    start: poseArms([-6, 8], [-6, 2]),
   }),
   'chest-supported-reverse-fly': compose(PRONE_ON_INCLINE, REVERSE_FLY, DUMBBELLS, {
     view: { yaw: -48, pitch: 16 },
-    start: {
-      arms: {
-        angles: [
-          [4, 6],
-          [8, 0],
-        ],
-      },
-    },
+    start: poseArms([4, 6], [8, 0]),
   }),
   'machine-reverse-fly': compose(SEATED, UPRIGHT_REVERSE_FLY, {
     view: { yaw: -50, pitch: 12 },
     supports: SEAT_AND_CHEST_PAD,
     equipment: [
       { type: 'handles' },
-      { ...createGripBar(FLY_PIVOT, { landmark: 'hand', offset: [0, 56] }, 'hand'), side: 'both' },
+      mirrorItem(createBar(FLY_PIVOT, locateFromHand(0, 56), 'hand')),
       { type: 'roller', at: FLY_PIVOT, axis: [0, 1], radius: 8, width: 5, side: 'both' },
-      { ...createBeam(FLY_PIVOT, [88, 168, 0]), side: 'both' },
+      mirrorItem(createBeam(FLY_PIVOT, [88, 168, 0])),
       { type: 'weightStack', x: 88, height: 168 },
     ],
   }),
-  'cable-reverse-fly': compose(STANDING, UPRIGHT_REVERSE_FLY, {
+  'cable-reverse-fly': compose(STANDING, UPRIGHT_REVERSE_FLY, createCablePair([100, 146, -48]), {
     view: { yaw: -52, pitch: 20 },
-    equipment: [{ type: 'cable', pulley: [100, 146, -48], side: 'both' }],
     start: {
       rightArm: { reach: { angle: 94, halfWidth: -8 } },
       leftArm: { reach: { angle: 85, halfWidth: -8 } },
     },
   }),
-  'bent-over-cable-reverse-fly': compose(HINGED, REVERSE_FLY, {
+  'bent-over-cable-reverse-fly': compose(HINGED, REVERSE_FLY, createCablePair([18, 14, -84]), {
     view: { yaw: 74, pitch: 14 },
-    equipment: [{ type: 'cable', pulley: [18, 14, -84], side: 'both' }],
     start: {
       rightArm: { reach: { angle: 10, halfWidth: -4 } },
       leftArm: { reach: { angle: 1, halfWidth: -4 } },
     },
   }),
-  'single-arm-cable-reverse-fly': compose(STANDING, UPRIGHT_REVERSE_FLY, LEFT_HAND_ON_HIP, {
+  'single-arm-cable-reverse-fly': compose(STANDING, UPRIGHT_REVERSE_FLY, isolateRightArm(), {
     view: { yaw: 80, pitch: 12 },
     equipment: [{ type: 'cable', pulley: [36, 142, -66], side: 'right' }],
     start: {

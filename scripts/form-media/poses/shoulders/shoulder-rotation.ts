@@ -1,8 +1,10 @@
-import { LEFT_HAND_ON_HIP } from './dumbbell-press';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { isolateRightArm, poseArms } from '../../presets/arms';
+import { BAND_BETWEEN_HANDS } from '../../presets/bands';
+import { SIDE_LYING } from '../../presets/floor';
 import { RIGHT_DUMBBELL } from '../../presets/implements';
-import { createStance, SIDE_LYING, STANDING } from '../../presets/positions';
-import { BAND_BETWEEN_HANDS } from '../back/bands';
+import { locateFromHand } from '../../presets/locations';
+import { createStance, STANDING } from '../../presets/standing';
 
 /** The angles are the forearm's: 0 is straight ahead, and positive is outward. */
 function createShoulderRotation(startAngle: number, endAngle: number): Illustration {
@@ -10,34 +12,21 @@ function createShoulderRotation(startAngle: number, endAngle: number): Illustrat
     view: { yaw: 82, pitch: 16 },
     rules: ['fixedElbow'],
     base: { arms: { space: 'torso', thumbDirection: [0, 1, 0] } },
-    start: {
-      arms: {
-        angles: [
-          [8, 4],
-          [92, startAngle],
-        ],
-      },
-    },
-    end: {
-      arms: {
-        angles: [
-          [4, 4],
-          [92, endAngle],
-        ],
-      },
-    },
+    start: poseArms([8, 4], [92, startAngle]),
+    end: poseArms([4, 4], [92, endAngle]),
   };
 }
 
 export const POSES: PoseSet = {
-  'cable-external-rotation': compose(STANDING, createShoulderRotation(-55, 65), LEFT_HAND_ON_HIP, {
+  'cable-external-rotation': compose(STANDING, createShoulderRotation(-55, 65), isolateRightArm(), {
     equipment: [{ type: 'cable', pulley: [24, 114, -66], side: 'right' }],
   }),
-  'cable-internal-rotation': compose(STANDING, createShoulderRotation(55, -55), LEFT_HAND_ON_HIP, {
+  'cable-internal-rotation': compose(STANDING, createShoulderRotation(55, -55), isolateRightArm(), {
     equipment: [{ type: 'cable', pulley: [18, 114, 92], side: 'right' }],
   }),
   'side-lying-external-rotation': compose(SIDE_LYING, RIGHT_DUMBBELL, {
     view: { yaw: 74, pitch: 18 },
+    framing: 'upperBody',
     highlightedSide: 'right',
     rules: ['fixedElbow'],
     base: {
@@ -67,21 +56,23 @@ export const POSES: PoseSet = {
     },
   }),
   'band-external-rotation': compose(STANDING, createShoulderRotation(-8, 56), {
+    framing: 'upperBody',
     equipment: [BAND_BETWEEN_HANDS],
     base: { arms: { thumbDirection: [-0.4, 0, 1] } },
   }),
   'kettlebell-halo': compose(STANDING, {
     view: { yaw: 52, pitch: 6 },
+    framing: 'upperBody',
     equipment: [
       {
         type: 'kettlebell',
-        at: { landmark: 'hand', offset: [0, -4] },
+        at: locateFromHand(0, -4),
         axis: [0, 1],
         onlyIn: 'start',
       },
       {
         type: 'kettlebell',
-        at: { landmark: 'hand', offset: [0, 1] },
+        at: locateFromHand(0, 1),
         axis: [-0.7, -0.7, 0.15],
         onlyIn: 'end',
       },
@@ -99,14 +90,7 @@ export const POSES: PoseSet = {
       ...createStance({ hipX: -14, kneeFlexion: 14, torsoPitch: 0 }),
       arms: { hand: 'open', grip: 'pronated', protraction: -2 },
     },
-    start: {
-      arms: {
-        angles: [
-          [-20, 64],
-          [182, 4],
-        ],
-      },
-    },
+    start: poseArms([-20, 64], [182, 4]),
     end: {
       arms: {
         angles: [

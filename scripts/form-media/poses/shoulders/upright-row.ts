@@ -1,7 +1,6 @@
 import { compose, type PoseSet } from '../../illustration';
-import { LIGHT_BARBELL } from '../../presets/implements';
-import { STANDING } from '../../presets/positions';
-import { createTallSmithMachine } from '../back/machine-parts';
+import { LIGHT_BARBELL, SMITH_MACHINE } from '../../presets/implements';
+import { STANDING } from '../../presets/standing';
 
 const UPRIGHT_ROW = compose(STANDING, {
   view: { yaw: 68, pitch: 8 },
@@ -13,6 +12,7 @@ const UPRIGHT_ROW = compose(STANDING, {
 export const POSES: PoseSet = {
   'barbell-upright-row': compose(UPRIGHT_ROW, LIGHT_BARBELL),
   'dumbbell-upright-row': compose(UPRIGHT_ROW, {
+    framing: 'upperBody',
     equipment: [{ type: 'dumbbell', side: 'both', axis: [0, -0.15, 1] }],
     end: { arms: { onTorso: [20, 35, 25] } },
   }),
@@ -20,5 +20,5 @@ export const POSES: PoseSet = {
     view: { yaw: 50, pitch: 8 },
     equipment: [{ type: 'cable', pulley: [54, 14], attachment: 'bar', towerTop: [72, 150, -28] }],
   }),
-  'smith-machine-upright-row': compose(UPRIGHT_ROW, createTallSmithMachine(13)),
+  'smith-machine-upright-row': compose(UPRIGHT_ROW, SMITH_MACHINE),
 };

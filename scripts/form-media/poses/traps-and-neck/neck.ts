@@ -1,9 +1,11 @@
 import type { SurfaceLocation } from '../../equipment/locations';
 import { rotateToward, X_AXIS, Y_AXIS, type Vector } from '../../geometry/vector';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { PRONE_ON_BENCH, SEATED, SIDE_LYING, SUPINE_ON_BENCH } from '../../presets/positions';
+import { PRONE_ON_BENCH, SEATED, SUPINE_ON_BENCH } from '../../presets/benches';
+import { SIDE_LYING } from '../../presets/floor';
+import { createBeam } from '../../presets/parts';
 
-function getHeadPoint(face: SurfaceLocation['face'], gap: number, distance = 9): SurfaceLocation {
+function locateOnHead(face: SurfaceLocation['face'], gap: number, distance = 9): SurfaceLocation {
   return { segment: 'head', face, distance, gap, side: 'right' };
 }
 
@@ -19,8 +21,8 @@ function createHeadPlate(
   ] as const;
   return {
     equipment: frames.flatMap(([onlyIn, axis]) => [
-      { type: 'roller', at: getHeadPoint(face, 1), axis, radius: 6, width: 2, onlyIn },
-      { type: 'plate', at: getHeadPoint(face, 4.5), axis, radius: 13, onlyIn },
+      { type: 'roller', at: locateOnHead(face, 1), axis, radius: 6, width: 2, onlyIn },
+      { type: 'plate', at: locateOnHead(face, 4.5), axis, radius: 13, onlyIn },
     ]),
   };
 }
@@ -32,23 +34,23 @@ function getSagittalAxis(degrees: number): Vector {
 
 const HARNESS_PLATE = { landmark: 'head', offset: [0, -52] } as const;
 
-const HARNESS_EXTENSION: Illustration = compose(SEATED, {
+const HARNESS_EXTENSION = compose(SEATED, {
   view: { yaw: 22, pitch: 6 },
   equipment: [
     {
       type: 'beam',
       points: [
-        getHeadPoint('outer', 0),
-        getHeadPoint('outer', 0.5, 14),
-        getHeadPoint('outer', 0, 16.6),
-        getHeadPoint('inner', 0.5, 14),
-        getHeadPoint('inner', 0),
+        locateOnHead('outer', 0),
+        locateOnHead('outer', 0.5, 14),
+        locateOnHead('outer', 0, 16.6),
+        locateOnHead('inner', 0.5, 14),
+        locateOnHead('inner', 0),
       ],
       width: 3.4,
     },
     {
       type: 'roller',
-      at: getHeadPoint('front', -9),
+      at: locateOnHead('front', -9),
       axis: getSagittalAxis(86),
       radius: 10.2,
       width: 3.6,
@@ -56,7 +58,7 @@ const HARNESS_EXTENSION: Illustration = compose(SEATED, {
     },
     {
       type: 'roller',
-      at: getHeadPoint('front', -9),
+      at: locateOnHead('front', -9),
       axis: getSagittalAxis(12),
       radius: 10.2,
       width: 3.6,
@@ -64,7 +66,7 @@ const HARNESS_EXTENSION: Illustration = compose(SEATED, {
     },
     {
       type: 'beam',
-      points: [getHeadPoint('outer', 2), HARNESS_PLATE, getHeadPoint('inner', 2)],
+      points: [locateOnHead('outer', 2), HARNESS_PLATE, locateOnHead('inner', 2)],
       width: 1.4,
       tone: 'light',
     },
@@ -80,7 +82,7 @@ const HARNESS_EXTENSION: Illustration = compose(SEATED, {
   end: { neckFlexion: -36 },
 });
 
-const MACHINE_EXTENSION: Illustration = compose(SEATED, {
+const MACHINE_EXTENSION = compose(SEATED, {
   view: { yaw: -18, pitch: 4 },
   supports: [
     { type: 'seat', backLength: 44 },
@@ -91,17 +93,11 @@ const MACHINE_EXTENSION: Illustration = compose(SEATED, {
       width: 3.6,
       side: 'both',
     },
-    {
-      type: 'beam',
-      points: [
-        [-2, 108, -28],
-        [-48, 108, -28],
-      ],
-    },
+    createBeam([-2, 108, -28], [-48, 108, -28]),
   ],
   equipment: [
-    { type: 'bodyPad', at: getHeadPoint('back', 0), length: 18, width: 22 },
-    { type: 'lever', pivot: [-2, 108, -28], to: getHeadPoint('back', 8) },
+    { type: 'bodyPad', at: locateOnHead('back', 0), length: 18, width: 22 },
+    { type: 'lever', pivot: [-2, 108, -28], to: locateOnHead('back', 8) },
     { type: 'weightStack', x: -64, z: -28, height: 136 },
   ],
   base: { arms: { target: [34, 76, 29] } },
@@ -109,7 +105,7 @@ const MACHINE_EXTENSION: Illustration = compose(SEATED, {
   end: { neckFlexion: -32 },
 });
 
-const LATERAL_FLEXION: Illustration = compose(
+const LATERAL_FLEXION = compose(
   SIDE_LYING,
   createHeadPlate('outer', [0, 0.94, -0.34], [0, 0.77, 0.64]),
   {
@@ -153,6 +149,7 @@ export const POSES: PoseSet = {
     SUPINE_ON_BENCH,
     createHeadPlate('front', getSagittalAxis(-30), getSagittalAxis(40)),
     {
+      framing: 'upperBody',
       supports: [{ type: 'bench', fromX: -52, toX: 20 }],
       view: { yaw: -14, pitch: 14 },
       base: { arms: { jointDirection: [1, 1, 0.1], shrug: -2 } },
@@ -165,6 +162,7 @@ export const POSES: PoseSet = {
     createHeadPlate('back', getSagittalAxis(34), getSagittalAxis(-34)),
     {
       view: { yaw: 8, pitch: 10 },
+      framing: 'upperBody',
       thumbnail: 'start',
       supports: [{ type: 'bench', fromX: -56, toX: 48 }],
       base: {
@@ -176,7 +174,7 @@ export const POSES: PoseSet = {
       end: { neckFlexion: -30, leftArm: { target: [64, 77, -13] } },
     },
   ),
-  'lateral-neck-flexion': LATERAL_FLEXION,
-  'neck-harness-extension': HARNESS_EXTENSION,
-  'machine-neck-extension': MACHINE_EXTENSION,
+  'lateral-neck-flexion': compose(LATERAL_FLEXION, { framing: 'upperBody' }),
+  'neck-harness-extension': compose(HARNESS_EXTENSION, { framing: 'upperBody' }),
+  'machine-neck-extension': compose(MACHINE_EXTENSION, { framing: 'upperBody' }),
 };

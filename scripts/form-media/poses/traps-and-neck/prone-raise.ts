@@ -1,8 +1,10 @@
-import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { compose, type PoseSet } from '../../illustration';
+import { poseArms } from '../../presets/arms';
+import { PRONE_ON_INCLINE } from '../../presets/benches';
+import { PRONE_ON_FLOOR } from '../../presets/floor';
 import { DUMBBELLS } from '../../presets/implements';
-import { PRONE_ON_FLOOR, PRONE_ON_INCLINE } from '../../presets/positions';
 
-const CHEST_SUPPORTED: Illustration = compose(PRONE_ON_INCLINE, DUMBBELLS, {
+const CHEST_SUPPORTED = compose(PRONE_ON_INCLINE, DUMBBELLS, {
   view: { yaw: -36, pitch: 18 },
   rules: ['straightArms'],
   base: { arms: { reach: { angle: 0, halfWidth: 26 } } },
@@ -15,7 +17,7 @@ export const POSES: PoseSet = {
   }),
   'incline-y-raise': compose(CHEST_SUPPORTED, {
     view: { yaw: -48, pitch: 18 },
-    end: { arms: { angles: [[128, 32]] } },
+    end: poseArms([128, 32]),
   }),
   'prone-t-raise': compose(PRONE_ON_FLOOR, {
     view: { yaw: 72, pitch: 28 },

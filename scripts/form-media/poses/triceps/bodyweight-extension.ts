@@ -1,6 +1,7 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
-import { createPlank } from '../../presets/positions';
-import { PUSH_UP } from '../chest/push-up';
+import { PUSH_UP } from '../../presets/calisthenics';
+import { createPlank } from '../../presets/floor';
+import { createBar } from '../../presets/parts';
 
 const LEANING_EXTENSION: Illustration = {
   rules: ['straightBody'],
@@ -34,18 +35,7 @@ export const POSES: PoseSet = {
   }),
   'bodyweight-triceps-extension': compose(LEANING_EXTENSION, {
     view: { yaw: 27, pitch: 5 },
-    supports: [
-      {
-        type: 'beam',
-        points: [
-          [146, 95, -56],
-          [146, 95, 40],
-        ],
-        width: 3.6,
-        tone: 'light',
-      },
-      { type: 'post', top: [146, 120, -56] },
-    ],
+    supports: [createBar([146, 95, -56], [146, 95, 40]), { type: 'post', top: [146, 120, -56] }],
     base: { arms: { target: [146, 95, 20] } },
     start: { torsoPitch: 41 },
     end: { torsoPitch: 67, neckFlexion: 6 },

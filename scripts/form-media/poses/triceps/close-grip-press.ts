@@ -1,8 +1,8 @@
 import { compose, type PoseSet } from '../../illustration';
+import { poseArms } from '../../presets/arms';
+import { createInclineBench } from '../../presets/benches';
 import { BARBELL, LIGHT_BARBELL } from '../../presets/implements';
-import { createInclineBench } from '../../presets/positions';
-import { poseArms } from '../chest/arm-poses';
-import { createPress, createRackedBarbell, createSmithLockout } from '../chest/barbell-press';
+import { createPress, createRackedBarbell, createSmithLockout } from '../../presets/presses';
 
 const HALF_WIDTH = 21;
 const CLOSE_GRIP_PRESS = createPress(15.5, 27, HALF_WIDTH);

@@ -1,12 +1,19 @@
 import { BENCH_HEIGHT } from '../../equipment/benches';
 import { compose, type PoseSet } from '../../illustration';
-import { createInclineBench } from '../../presets/positions';
-import { DIP, KNEELING_DIP } from '../chest/dip';
+import { createInclineBench } from '../../presets/benches';
+import { DIP, KNEELING_DIP } from '../../presets/calisthenics';
+import { locateFromHand } from '../../presets/locations';
+import { THIGH_RESTRAINT } from '../../presets/machine-parts';
+import { createBeam } from '../../presets/parts';
 
 const BAND_CONTACT = { segment: 'shin', face: 'front', distance: 6, gap: 1 } as const;
 
 export const POSES: PoseSet = {
-  'triceps-dip': compose(DIP, { view: { yaw: -20, pitch: 6 } }),
+  'triceps-dip': compose(DIP, {
+    view: { yaw: -8, pitch: 4 },
+    framing: 'figure',
+    base: { legs: { angles: [4, -62] } },
+  }),
   'band-assisted-dip': compose(KNEELING_DIP, {
     view: { yaw: 30, pitch: 6 },
     base: { legs: { angles: [32, -80] } },
@@ -31,25 +38,15 @@ export const POSES: PoseSet = {
   },
   'machine-dip': compose(createInclineBench(90), {
     view: { yaw: 14, pitch: 10 },
-    supports: [
-      { type: 'seat', backLength: 62 },
-      { type: 'roller', at: { segment: 'thigh', face: 'front', distance: 32, gap: 5 } },
-      { type: 'post', top: [33, 66] },
-    ],
+    supports: [{ type: 'seat', backLength: 62 }, ...THIGH_RESTRAINT],
     equipment: [
       {
         type: 'lever',
         pivot: [-56, 56, 30],
-        to: { landmark: 'hand', offset: [9, 0] },
+        to: locateFromHand(9, 0),
         side: 'both',
       },
-      {
-        type: 'beam',
-        points: [
-          [-56, 56, 30],
-          [-56, 56, -30],
-        ],
-      },
+      createBeam([-56, 56, 30], [-56, 56, -30]),
       { type: 'weightStack', x: -74 },
     ],
     base: { arms: { jointDirection: [-1, 0, 0.2] } },

@@ -1,8 +1,8 @@
-import { BENCH_HEIGHT } from '../../equipment/benches';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { isolateRightArm, poseArms } from '../../presets/arms';
+import { KNEELING_ON_BENCH } from '../../presets/benches';
 import { RIGHT_DUMBBELL } from '../../presets/implements';
-import { HINGED } from '../../presets/positions';
-import { isolateRightArm, poseArms } from '../chest/arm-poses';
+import { HINGED } from '../../presets/standing';
 
 const KICKBACK: Illustration = {
   rules: ['fixedElbow'],
@@ -11,21 +11,9 @@ const KICKBACK: Illustration = {
 };
 
 export const POSES: PoseSet = {
-  'dumbbell-triceps-kickback': compose(
-    KICKBACK,
-    RIGHT_DUMBBELL,
-    isolateRightArm({ target: [54, BENCH_HEIGHT, -16], hand: 'flat' }),
-    {
-      supports: [{ type: 'bench', fromX: -44, toX: 76, z: -12 }],
-      base: {
-        position: [0, 91.5],
-        torsoPitch: 79,
-        neckFlexion: -10,
-        rightLeg: { target: [-8, 0, 20] },
-        leftLeg: { angles: [10, -91], plantarFlexion: 55 },
-      },
-    },
-  ),
+  'dumbbell-triceps-kickback': compose(KNEELING_ON_BENCH, KICKBACK, RIGHT_DUMBBELL, {
+    highlightedSide: 'right',
+  }),
   'cable-triceps-kickback': compose(
     HINGED,
     KICKBACK,

@@ -1,20 +1,27 @@
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { NEUTRAL_GRIP, poseArms } from '../../presets/arms';
+import { createInclineBench, SUPINE_ON_BENCH, SUPINE_ON_DECLINE } from '../../presets/benches';
 import { BARBELL, DUMBBELLS, EZ_BAR } from '../../presets/implements';
-import { createInclineBench, SUPINE_ON_BENCH, SUPINE_ON_DECLINE } from '../../presets/positions';
-import { SKULL_CRUSHER } from '../arms/triceps-extension';
-import { NEUTRAL_GRIP, poseArms } from '../chest/arm-poses';
-import { PULLOVER } from '../chest/pullover';
+import { PULLOVER } from '../../presets/presses';
 
-const FLAT_EXTENSION: Illustration = compose(SUPINE_ON_BENCH, SKULL_CRUSHER, {
+const SKULL_CRUSHER: Illustration = {
+  rules: ['fixedElbow'],
+  base: { arms: { grip: 'pronated' } },
+  start: poseArms([190, -3]),
+  end: poseArms([192, -3], [298, -3]),
+};
+
+const FLAT_EXTENSION = compose(SUPINE_ON_BENCH, SKULL_CRUSHER, {
   thumbnail: 'start',
 });
 
-const DUMBBELL_EXTENSION: Illustration = compose(FLAT_EXTENSION, DUMBBELLS, NEUTRAL_GRIP, {
+const DUMBBELL_EXTENSION = compose(FLAT_EXTENSION, DUMBBELLS, NEUTRAL_GRIP, {
   start: poseArms(184),
   end: poseArms(188, 292),
 });
 
 export const POSES: PoseSet = {
+  'skull-crusher': compose(SUPINE_ON_BENCH, SKULL_CRUSHER, EZ_BAR),
   'barbell-skull-crusher': compose(FLAT_EXTENSION, BARBELL),
   'dumbbell-skull-crusher': DUMBBELL_EXTENSION,
   'incline-skull-crusher': compose(createInclineBench(30), SKULL_CRUSHER, EZ_BAR, {

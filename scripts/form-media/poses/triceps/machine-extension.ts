@@ -1,6 +1,6 @@
 import { compose, type PoseSet } from '../../illustration';
-import { ELBOW_LEVER_MACHINE, PREACHER_CURL } from '../biceps/preacher-curl';
-import { NEUTRAL_GRIP, poseArms } from '../chest/arm-poses';
+import { NEUTRAL_GRIP, poseArms } from '../../presets/arms';
+import { ELBOW_LEVER_MACHINE, PREACHER_CURL } from '../../presets/curls';
 
 export const POSES: PoseSet = {
   'machine-triceps-extension': compose(PREACHER_CURL, ELBOW_LEVER_MACHINE, NEUTRAL_GRIP, {

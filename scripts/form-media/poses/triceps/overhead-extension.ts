@@ -1,7 +1,9 @@
 import { compose, reverseFrames, type Illustration, type PoseSet } from '../../illustration';
+import { isolateRightArm, poseArms } from '../../presets/arms';
+import { SEATED } from '../../presets/benches';
 import { EZ_BAR, RIGHT_DUMBBELL } from '../../presets/implements';
-import { SEATED, SPLIT_STANCE, STANDING } from '../../presets/positions';
-import { isolateRightArm, poseArms } from '../chest/arm-poses';
+import { locateFromHand } from '../../presets/locations';
+import { SPLIT_STANCE, STANDING } from '../../presets/standing';
 
 const OVERHEAD_EXTENSION: Illustration = {
   view: { yaw: 40, pitch: 4 },
@@ -16,8 +18,19 @@ const SPLIT_STANCE_EXTENSION = compose(SPLIT_STANCE, reverseFrames(OVERHEAD_EXTE
 });
 
 export const POSES: PoseSet = {
+  'overhead-cable-triceps-extension': compose(SPLIT_STANCE, {
+    framing: 'upperBody',
+    thumbnail: 'start',
+    view: { yaw: 22 },
+    equipment: [{ type: 'cable', pulley: [-62, 178], attachment: 'rope' }],
+    rules: ['fixedElbow'],
+    base: { torsoPitch: 32, neckFlexion: 8 },
+    start: poseArms([146, -2], [262, -20]),
+    end: poseArms([140, -2], [143, -5]),
+  }),
   'overhead-dumbbell-triceps-extension': compose(SEATED, OVERHEAD_EXTENSION, {
-    equipment: [{ type: 'dumbbell', at: { landmark: 'hand', offset: [-6, -6] }, axis: [0.45, 1] }],
+    framing: 'upperBody',
+    equipment: [{ type: 'dumbbell', at: locateFromHand(-6, -6), axis: [0.45, 1] }],
     view: { yaw: 20, pitch: 4 },
     start: poseArms([178, -5], [192, -20]),
   }),
@@ -26,12 +39,10 @@ export const POSES: PoseSet = {
     OVERHEAD_EXTENSION,
     RIGHT_DUMBBELL,
     isolateRightArm(),
-    {
-      view: { yaw: 33, pitch: 4 },
-      start: poseArms([180, -3]),
-    },
+    { view: { yaw: 33, pitch: 4 }, framing: 'upperBody', start: poseArms([180, -3]) },
   ),
   'overhead-ez-bar-triceps-extension': compose(STANDING, OVERHEAD_EXTENSION, EZ_BAR, {
+    framing: 'upperBody',
     base: { arms: { grip: 'pronated' } },
     start: poseArms([180, -6]),
     end: poseArms([180, -3], [290, -9]),

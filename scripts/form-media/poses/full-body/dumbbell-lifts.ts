@@ -1,10 +1,8 @@
 import { FULL_SQUAT, QUARTER_SQUAT } from './clean';
 import { compose, type Illustration, type PoseSet } from '../../illustration';
+import { ARM_OVERHEAD, FREE_ARM } from '../../presets/arms';
 import { DUMBBELLS } from '../../presets/implements';
 import type { ArmPose, Pose } from '../../rig/pose';
-
-export const ARM_OVERHEAD: ArmPose = { angles: [[179, 4]], shrug: 2.5 };
-export const FREE_ARM: ArmPose = { angles: [[0, 28]], hand: 'open' };
 
 export const SQUAT_STANCE: Illustration = {
   view: { yaw: 52, pitch: 8 },

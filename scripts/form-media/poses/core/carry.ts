@@ -1,7 +1,7 @@
 import { compose, type PoseSet } from '../../illustration';
+import { FREE_ARM } from '../../presets/arms';
 import { RIGHT_DUMBBELL } from '../../presets/implements';
-import { CARRY } from '../full-body/carry';
-import { FREE_ARM } from '../full-body/dumbbell-power-lifts';
+import { CARRY } from '../../presets/standing';
 
 export const POSES: PoseSet = {
   'suitcase-carry': compose(CARRY, RIGHT_DUMBBELL, {

@@ -1,17 +1,13 @@
-import { createBeam, createGripBar } from './machine-parts';
 import { compose, type PoseSet } from '../../illustration';
-import { DEADLIFT } from '../legs/deadlift';
+import { DEADLIFT } from '../../presets/hinges';
+import { createPowerRack } from '../../presets/machine-parts';
 
 const PLATFORM_HEIGHT = 9;
 
 export const POSES: PoseSet = {
+  deadlift: DEADLIFT,
   'rack-pull': compose(DEADLIFT, {
-    supports: [
-      { type: 'post', top: [-52, 196, -33] },
-      { type: 'post', top: [52, 196, -33] },
-      createBeam([-52, 196, -33], [52, 196, -33]),
-      createGripBar([-58, 48.6, -33], [58, 48.6, -33]),
-    ],
+    supports: createPowerRack(48.6),
     start: { position: [-33, 85], torsoPitch: 52, arms: { target: [2, 52, 26] } },
   }),
   'block-pull': compose(DEADLIFT, {

@@ -1,5 +1,5 @@
-import type { Equipment } from '../../equipment/build-equipment';
-import type { Location } from '../../equipment/locations';
+import { createBar, createBeam } from './parts';
+import type { Equipment } from '../equipment/build-equipment';
 import {
   add,
   cross,
@@ -7,10 +7,11 @@ import {
   scaleZ,
   subtract,
   Z_AXIS,
+  type Point,
   type Vector,
-} from '../../geometry/vector';
-import type { Illustration } from '../../illustration';
-import { FRAME_NAMES, type FrameName } from '../../rig/pose';
+} from '../geometry/vector';
+import type { Illustration } from '../illustration';
+import { FRAME_NAMES, type FrameName } from '../rig/pose';
 
 /** A world position for each frame. */
 type FramePoints = Record<FrameName, Vector>;
@@ -25,32 +26,12 @@ interface LeverArms extends FramePoints {
   pegOffset?: PegOffset;
 }
 
-export function createBeam(...points: Location[]): Equipment {
-  return { type: 'beam', points };
-}
-
-export function createGripBar(...points: Location[]): Equipment {
-  return { type: 'beam', points, width: 3.4, tone: 'light' };
-}
-
-/** Returns a Smith machine at `x` whose crossbar, unlike a 'smithBar' item's, clears the head. */
-export function createTallSmithMachine(x: number): Illustration {
-  return {
-    rules: ['verticalBarPath'],
-    equipment: [
-      { type: 'barbell', plateRadius: 18 },
-      { type: 'post', top: [x, 196, 55], side: 'both' },
-      createBeam([x, 196, -55], [x, 196, 55]),
-    ],
-  };
-}
-
 function createLoadedPeg(pivot: Vector, grip: Vector, [along, across]: PegOffset): Equipment[] {
   const lever = scaleZ(subtract(grip, pivot), 0);
   const mount = add(pivot, lever, Math.max(0, along));
   const peg = add(add(pivot, lever, along), cross(Z_AXIS, lever), across);
   return [
-    createGripBar(mount, peg, add(peg, Z_AXIS, 16)),
+    createBar(mount, peg, add(peg, Z_AXIS, 16)),
     { type: 'plate', at: add(peg, Z_AXIS, 6), axis: Z_AXIS },
   ];
 }
@@ -86,3 +67,46 @@ export function createLandmine(pivot: Vector, points: FramePoints, overhang: num
     onlyIn,
   }));
 }
+
+export const SEAT_AND_CHEST_PAD: Equipment[] = [
+  { type: 'seat', backLength: 0 },
+  {
+    type: 'bodyPad',
+    at: { segment: 'torso', face: 'front', distance: 36 },
+    length: 28,
+    width: 22,
+    hasPost: true,
+  },
+  createBeam([0, 2.5], [80, 2.5]),
+];
+
+/** Returns a cable to each hand; `pulley` is the right one's and is mirrored for the left. */
+export function createCablePair(pulley: Point, towerTop?: Point): Illustration {
+  return { framing: 'figure', equipment: [{ type: 'cable', pulley, towerTop, side: 'both' }] };
+}
+
+/** Returns the far side of a power rack, with a safety pin at `pinHeight`. */
+export function createPowerRack(pinHeight: number): Equipment[] {
+  const z = -48;
+  return [
+    { type: 'post', top: [-52, 186, z] },
+    { type: 'post', top: [40, 186, z] },
+    createBeam([-52, 186, z], [40, 186, z]),
+    createBar([-58, pinHeight, z + 3], [46, pinHeight, z + 3]),
+  ];
+}
+
+export const ASSIST_PAD_CONTACT = { segment: 'shin', face: 'front', distance: 14 } as const;
+
+/** The kneeling pad of an assisted pull-up and dip machine. */
+export const ASSIST_PAD: Equipment = {
+  type: 'bodyPad',
+  at: ASSIST_PAD_CONTACT,
+  length: 40,
+  width: 44,
+};
+
+export const THIGH_RESTRAINT: Equipment[] = [
+  { type: 'roller', at: { segment: 'thigh', face: 'front', distance: 32, gap: 5 }, width: 56 },
+  { type: 'post', top: [33, 64] },
+];
