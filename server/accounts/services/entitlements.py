@@ -36,15 +36,12 @@ class Entitlement:
 
 
 def get_entitlement(user: User) -> Entitlement:
-    """Returns the entitlement of the active purchase that expires last."""
-    purchase = (
-        user.purchases.exclude(expires_at__lte=timezone.now())
-        .order_by(F("expires_at").desc(nulls_first=True))
-        .first()
-    )
+    """Describes the purchase that expires last. After a lapse it still names the plan."""
+    purchase = user.purchases.order_by(F("expires_at").desc(nulls_first=True)).first()
     if purchase is None:
         return Entitlement(premium=False)
-    return Entitlement(premium=True, plan=purchase.plan, expires_at=purchase.expires_at)
+    is_active = purchase.expires_at is None or purchase.expires_at > timezone.now()
+    return Entitlement(premium=is_active, plan=purchase.plan, expires_at=purchase.expires_at)
 
 
 def require_premium(user: User) -> None:

@@ -25,7 +25,7 @@ def test_a_lapse_of_the_same_transaction_ends_premium(free_client):
 
     put_receipt(free_client, expires_at=PAST)
 
-    assert get_entitlement(free_client) == FREE_ENTITLEMENT
+    assert get_entitlement(free_client) == {"premium": False, "plan": "monthly", "expiresAt": PAST}
 
 
 def test_a_renewal_restores_premium(free_client):
