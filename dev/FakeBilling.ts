@@ -33,12 +33,12 @@ export class FakeBilling implements Billing {
   private readonly listeners = new Set<(entitlement: StoreEntitlement) => void>();
 
   async getPlans(): Promise<PlanOffer[]> {
-    await this.reachStore();
+    await this.simulateRequest();
     return OFFERS;
   }
 
   async purchase(plan: PremiumPlan): Promise<StoreEntitlement | null> {
-    await this.reachStore();
+    await this.simulateRequest();
     if (this.behavior === 'cancel') return null;
     const dayCount = PLAN_DAY_COUNTS[plan];
     const expiresAt = dayCount === null ? null : addDays(Date.now(), dayCount).toISOString();
@@ -46,7 +46,7 @@ export class FakeBilling implements Billing {
   }
 
   async restore(): Promise<StoreEntitlement | null> {
-    await this.reachStore();
+    await this.simulateRequest();
     return this.transaction && createEntitlement(this.transaction);
   }
 
@@ -72,7 +72,7 @@ export class FakeBilling implements Billing {
     });
   }
 
-  private async reachStore(): Promise<void> {
+  private async simulateRequest(): Promise<void> {
     if (this.behavior === 'failure') throw new Error('FakeBilling has behavior=failure.');
     if (this.behavior === 'pending') await new Promise(() => {});
   }

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { DevSettings, Platform } from 'react-native';
 
+import { Fill } from '@/components/layout/row';
 import { Root } from '@/root';
 import { createStores } from '@/store/create-stores';
 
@@ -51,7 +52,10 @@ export function DevRoot(): ReactElement {
   }
 
   return (
-    <>
+    // Expo Go replaces React Native's dev menu, so a three-finger touch opens the panel too.
+    <Fill
+      onTouchStart={({ nativeEvent }) => nativeEvent.touches.length === 3 && setIsPanelOpen(true)}
+    >
       {isRunning && <Root services={services} />}
       {isPanelOpen && (
         <DevPanel
@@ -60,6 +64,6 @@ export function DevRoot(): ReactElement {
           onClose={() => setIsPanelOpen(false)}
         />
       )}
-    </>
+    </Fill>
   );
 }

@@ -11,7 +11,7 @@ type EntryOptions = Partial<WorkoutEntry> & { dropKg?: number };
 type SampleEntry = [
   exerciseId: string,
   setCount: number,
-  reps: number,
+  quantity: number,
   weightKg: number,
   options?: EntryOptions,
 ];
@@ -19,13 +19,13 @@ type SampleEntry = [
 const LINKED = { supersetWithNext: true };
 
 function createSampleEntry(
-  [exerciseId, setCount, reps, weight, options]: SampleEntry,
+  [exerciseId, setCount, quantity, weight, options]: SampleEntry,
   index: number,
 ): WorkoutEntry {
   const { dropKg, ...overrides } = options ?? {};
   const entry = createSplitEntry(
     `e${index}`,
-    { exerciseId, reps, setCount: setCount + (dropKg ? 1 : 0) },
+    { exerciseId, quantity, setCount: setCount + (dropKg ? 1 : 0) },
     'kg',
   );
   const sets = entry.sets.map((set, setIndex) =>

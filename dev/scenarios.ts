@@ -5,7 +5,8 @@ import { getLocalDate } from '@/domain/dates';
 import { getWorkoutWeekdays, sortWorkouts, type Week } from '@/domain/planning/week';
 import { getBodyStats, saveBodyStats } from '@/store/collections';
 import { createStores, type Stores } from '@/store/create-stores';
-import { completeOnboarding, saveWorkout } from '@/store/plan-actions';
+import { saveWorkout } from '@/store/plan-actions';
+import { completeOnboarding } from '@/store/split-actions';
 import { createEditedRecord } from '@/store/stored-record';
 
 import type { DevServices } from './dev-services';

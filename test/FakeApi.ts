@@ -20,6 +20,8 @@ export class FakeApi implements ApiTransport {
   readonly baseUrl = 'http://api.test';
   /** `lostResponse` handles the request before failing; a number is an HTTP status. */
   failure: 'offline' | 'lostResponse' | number | null = null;
+  /** Limits `failure` to uploads. */
+  failsUploadsOnly = false;
   delayMs = 0;
   rejectedIds: string[] = [];
   /** Runs after a request is handled and before its response arrives. */
@@ -39,15 +41,15 @@ export class FakeApi implements ApiTransport {
         signal.addEventListener('abort', () => reject(new Error('The request was aborted.')));
       });
     }
-    if (this.failure === 'offline') throw new TypeError('Network request failed');
-    if (typeof this.failure === 'number') return createErrorResponse(this.failure);
+    const failure = this.failsUploadsOnly && request.method !== 'PUT' ? null : this.failure;
+    if (failure === 'offline') throw new TypeError('Network request failed');
+    if (typeof failure === 'number') return createErrorResponse(failure);
 
     const url = new URL(request.url);
     const route = `${request.method} ${url.pathname}`;
     const body = await this.handleRequest(route, request, Number(url.searchParams.get('since')));
     this.onResponse(route);
-    if (this.failure === 'lostResponse' && request.method === 'PUT')
-      throw new TypeError('Network request failed');
+    if (failure === 'lostResponse') throw new TypeError('Network request failed');
     return new Response(JSON.stringify(body));
   }
 

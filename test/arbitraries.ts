@@ -8,7 +8,7 @@ import { BARBELL, buildEntry, buildExercise, buildWorkout, KG_GYM } from './buil
 
 export const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 300 };
 
-export const EXERCISE_VARIANTS = [{}, BARBELL, { isTimed: true }, { usesAssistance: true }];
+const EXERCISE_VARIANTS = [{}, BARBELL, { isTimed: true }, { usesAssistance: true }];
 
 export function pickItem<Item>(items: readonly Item[], seed: number) {
   return items[seed % items.length] as Item;

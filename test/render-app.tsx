@@ -1,7 +1,8 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { Providers } from '@/providers';
-import { completeOnboarding, saveWorkout } from '@/store/plan-actions';
+import { saveWorkout } from '@/store/plan-actions';
+import { completeOnboarding } from '@/store/split-actions';
 
 import { buildWorkout, NOW } from './builders';
 import { createPhone, type Phone } from './phone';

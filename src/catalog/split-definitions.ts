@@ -1,8 +1,8 @@
 export interface SplitEntry {
   exerciseId: string;
   setCount: number;
-  /** Seconds if the exercise is timed. */
-  reps: number;
+  /** Reps, or seconds if the exercise is timed. */
+  quantity: number;
   warmupSets?: number;
   restSeconds?: number;
   supersetWithNext?: boolean;
@@ -22,12 +22,12 @@ export interface Split {
   workouts: SplitWorkout[];
 }
 
-function createEntry(exerciseId: string, setCount: number, reps: number): SplitEntry {
-  return { exerciseId, setCount, reps };
+function createEntry(exerciseId: string, setCount: number, quantity: number): SplitEntry {
+  return { exerciseId, setCount, quantity };
 }
 
-function createMainLift(exerciseId: string, setCount: number, reps: number): SplitEntry {
-  return { exerciseId, setCount, reps, warmupSets: 1, restSeconds: 120 };
+function createMainLift(exerciseId: string, setCount: number, quantity: number): SplitEntry {
+  return { exerciseId, setCount, quantity, warmupSets: 1, restSeconds: 120 };
 }
 
 function createSuperset(first: SplitEntry, second: SplitEntry): SplitEntry[] {

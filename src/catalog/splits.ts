@@ -48,7 +48,7 @@ export function createSplitEntry(id: string, entry: SplitEntry, unit: WeightUnit
     sets: Array.from({ length: entry.setCount }, (_, index) => ({
       id: `${id}-s${index}`,
       weight: startingWeight ? convertToKg(startingWeight, unit) : defaults.weight,
-      [getQuantityField(defaults)]: entry.reps,
+      [getQuantityField(defaults)]: entry.quantity,
       isDrop: false,
     })),
   };

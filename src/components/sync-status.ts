@@ -11,6 +11,11 @@ export const SYNC_STATUS_DISPLAY: Record<
   syncing: { text: 'Syncing', icon: 'sync', color: 'accent' },
   synced: { text: 'Synced', icon: 'cloud-done-outline', color: 'success' },
   offline: { text: 'Will sync when online', icon: 'cloud-offline-outline', color: 'accent' },
+  incomplete: {
+    text: "Some items aren't backed up",
+    icon: 'alert-circle-outline',
+    color: 'danger',
+  },
   refused: {
     text: "Premium isn't confirmed for this account",
     icon: 'alert-circle-outline',

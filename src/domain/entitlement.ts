@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const PREMIUM_PLANS = ['monthly', 'yearly', 'lifetime'] as const;
+const PREMIUM_PLANS = ['monthly', 'yearly', 'lifetime'] as const;
 
 export const entitlementSchema = z.object({
   premium: z.boolean(),

@@ -36,7 +36,7 @@ export const EQUIPMENT_TYPES = [
   'other',
 ] as const;
 
-export const MAX_EXERCISE_NAME_LENGTH = 60;
+const MAX_EXERCISE_NAME_LENGTH = 60;
 
 const muscleListSchema = z.array(z.enum(MUSCLES)).max(MUSCLES.length);
 

@@ -38,6 +38,7 @@ const sessionSchema = z.object({
   date: localDateSchema,
   startedAt: timestampSchema,
   endedAt: timestampSchema.nullable(),
+  /** A discarded session keeps no sets, so it is removed from storage instead of being written. */
   state: z.enum(['active', 'finished', 'discarded']),
   note: noteSchema,
   entries: z.array(sessionEntrySchema).max(MAX_SESSION_ENTRY_COUNT),

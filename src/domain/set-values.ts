@@ -23,6 +23,6 @@ export function pickSetValues(set: SetValues): SetValues {
   return { weight: set.weight, [getQuantityField(set)]: getQuantity(set) };
 }
 
-export function applySetChange<Set extends SetValues>(set: Set, change: SetChange): Set {
+export function applySetChange<Values extends SetValues>(set: Values, change: SetChange): Values {
   return { ...set, [change.field]: change.value };
 }

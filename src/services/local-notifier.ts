@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { MS_PER_SECOND } from '@/domain/dates';
+
 import type { NotificationPermission, Notifier } from './notifier';
 
 const REST_CHANNEL_ID = 'rest';
@@ -31,7 +33,7 @@ export function createLocalNotifier(): Notifier {
     handleNotification: async () => ({
       shouldPlaySound: true,
       shouldShowBanner: false,
-      shouldShowList: true,
+      shouldShowList: false,
       shouldSetBadge: false,
     }),
   });
@@ -52,7 +54,8 @@ export function createLocalNotifier(): Notifier {
         content: { title: 'Rest is over', body: text, sound: true },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: time,
+          // iOS truncates to whole seconds, which would fire early.
+          date: Math.ceil(time.getTime() / MS_PER_SECOND) * MS_PER_SECOND,
           channelId: REST_CHANNEL_ID,
         },
       });

@@ -1,8 +1,10 @@
+import { dequal } from 'dequal';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
-import { type Storage, waitForTimeout } from './storage';
+import { type Storage } from './storage';
 import { createEditedRecord, createRecordSchema, type StoredRecord } from './stored-record';
+import { waitForTimeout } from './wait-for-timeout';
 
 /** Small enough that validating one batch does not delay a tap. */
 const LOAD_BATCH_SIZE = 25;
@@ -20,8 +22,11 @@ export interface Collection<Data> extends StoreApi<CollectionState<Data>> {
   selectKeys(storageKeys: readonly string[]): string[];
   load(keys: readonly string[]): Promise<void>;
   find(id: string): Data | undefined;
+  /** Has no effect if `data` equals what is stored, so that it never wins over a real edit. */
   save(id: string, data: Data, editTimeMs?: number): void;
   remove(id: string, editTimeMs?: number): void;
+  /** Removes records without leaving tombstones. */
+  purge(ids: string[]): void;
   /** Stores `records` as they are, without counting as an edit. */
   putRecords(records: readonly StoredRecord<Data>[]): void;
   /** Drops the tombstones and queues every other record for upload. */
@@ -53,12 +58,20 @@ export function createCollection<Data>(
   }
 
   function editRecord(id: string, data: Data | null, editTimeMs: number = Date.now()): void {
-    putRecords([createEditedRecord(id, data, store.getState().records.get(id), editTimeMs)]);
+    const previous = store.getState().records.get(id);
+    if (dequal(previous?.data, data)) return;
+    putRecords([createEditedRecord(id, data, previous, editTimeMs)]);
+  }
+
+  function purge(ids: string[]): void {
+    storage.remove(ids.map(getKey));
+    store.setState(createState(getRecords().filter((record) => !ids.includes(record.id))));
   }
 
   return {
     ...store,
     putRecords,
+    purge,
     selectKeys: (storageKeys) =>
       storageKeys
         .filter((key) => key.startsWith(getKey('')))
@@ -80,11 +93,8 @@ export function createCollection<Data>(
     save: (id, data, editTimeMs) => editRecord(id, dataSchema.parse(data), editTimeMs),
     remove: (id, editTimeMs) => editRecord(id, null, editTimeMs),
     resetSyncState() {
-      const tombstones = getRecords().filter((record) => record.deleted);
-      const liveRecords = getRecords().filter((record) => !record.deleted);
-      storage.remove(tombstones.map((record) => getKey(record.id)));
-      store.setState(createState(liveRecords));
-      putRecords(liveRecords.map((record) => ({ ...record, synced: false, syncError: null })));
+      purge(getRecords().flatMap((record) => (record.deleted ? [record.id] : [])));
+      putRecords(getRecords().map((record) => ({ ...record, synced: false, syncError: null })));
     },
   };
 }

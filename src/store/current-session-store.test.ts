@@ -107,3 +107,13 @@ it('saves the session and raises the plan exactly once, wherever Save is killed'
     expect(getWeights(relaunched.workouts.find('push')!)).toEqual([61, 61, 61]);
   }
 });
+
+it('keeps the note through Undo', async () => {
+  const phone = await startSession();
+  logSets(phone, 1);
+  phone.currentSession.setNote('Tired');
+
+  phone.currentSession.undo();
+
+  expect(getSession(phone).note).toBe('Tired');
+});

@@ -87,9 +87,10 @@ export function createCurrentSessionStore(
       if (session) writeSession(transition(session), [...undoStack, session]);
     },
     undo() {
-      const { undoStack } = store.getState();
+      const { session, undoStack } = store.getState();
       const previousSession = undoStack.at(-1);
-      if (previousSession) writeSession(previousSession, undoStack.slice(0, -1));
+      if (!session || !previousSession) return;
+      writeSession({ ...previousSession, note: session.note }, undoStack.slice(0, -1));
     },
     finish: () => updateWithoutUndo((session) => finishSession(session, Date.now())),
     resume: () => updateWithoutUndo(resumeSession),

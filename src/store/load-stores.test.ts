@@ -67,3 +67,19 @@ it('has the newest sessions for the first frame, and the older ones afterwards',
 
   expect(sessionsByStatus).toEqual({ partial: sessions.slice(0, 15), complete: sessions });
 });
+
+it('loads the other records when reading one of them fails', async () => {
+  const { backend } = await launchWithCorruptRecord();
+  const phone = createPhone({ values: backend.values });
+  jest
+    .spyOn(phone.backend, 'multiGet')
+    .mockImplementation((keys) =>
+      keys.includes('workout/corrupt')
+        ? Promise.reject(new Error('Row too big'))
+        : backend.multiGet(keys),
+    );
+
+  await loadStores(phone);
+
+  expect(phone.workouts.getState().items).toEqual([buildWorkout()]);
+});

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { formatCount } from '@/domain/text/quantities';
 
 import type { Stores } from './create-stores';
-import { waitForTimeout } from './storage';
+import { waitForTimeout } from './wait-for-timeout';
 
 const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';

@@ -4,14 +4,9 @@ import { buildExercise, buildWorkout } from '@test/builders';
 import { createPhone, type Phone } from '@test/phone';
 
 import { getWeek } from './collections';
-import {
-  applySplit,
-  changePlanWithUndo,
-  completeOnboarding,
-  saveCustomExercise,
-  saveWorkout,
-  swapDays,
-} from './plan-actions';
+import { saveCustomExercise } from './custom-exercise-actions';
+import { changePlanWithUndo, saveWorkout, swapDays } from './plan-actions';
+import { applySplit, completeOnboarding } from './split-actions';
 
 let phone: Phone;
 
@@ -77,6 +72,6 @@ it('updates the workouts that use an edited custom exercise', () => {
 
   expect(phone.workouts.find('push')?.entries[0]).toMatchObject({
     exercise: { name: 'Wall Sit' },
-    sets: Array(3).fill({ holdSeconds: 30 }),
+    sets: Array(3).fill({ weight: 60, holdSeconds: 30 }),
   });
 });

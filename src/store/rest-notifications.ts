@@ -1,5 +1,6 @@
 import { getRemainingSeconds } from '@/domain/logging/rest';
 import { describeComingSet } from '@/domain/text/next-line';
+import { NEEDS_EXACT_ALARM_ACCESS } from '@/services/exact-alarms';
 
 import { getBodyStats } from './collections';
 import type { Stores } from './create-stores';
@@ -39,7 +40,10 @@ export function subscribeRestNotifications(stores: Stores): () => void {
   async function requestPermissionAtFirstRest(): Promise<void> {
     if (hasRequestedPermission || !getExpectedNotification(stores)) return;
     hasRequestedPermission = true;
-    if ((await notifier.getPermission()) === 'undetermined') await notifier.requestPermission();
+    if ((await notifier.getPermission()) !== 'undetermined') return;
+    if ((await notifier.requestPermission()) === 'granted' && NEEDS_EXACT_ALARM_ACCESS) {
+      stores.messages.showNotice('For alerts on time, allow alarms under Profile, Rest alerts.');
+    }
   }
 
   /** Tasks run one at a time, so that a cancellation cannot overtake its scheduling. */

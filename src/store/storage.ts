@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
+import { waitForTimeout } from './wait-for-timeout';
+
 const WRITE_RETRY_DELAY_MS = 2000;
 
 export type StorageBackend = Pick<
@@ -28,10 +30,6 @@ export interface Storage {
   waitForWrites(): Promise<void>;
 }
 
-export function waitForTimeout(delayMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, delayMs));
-}
-
 export function createStorage(backend: StorageBackend = AsyncStorage): Storage {
   const status = createStore<StorageStatus>(() => ({ hasWriteError: false, unreadableKeys: [] }));
   let lastWrite = Promise.resolve();
@@ -49,6 +47,20 @@ export function createStorage(backend: StorageBackend = AsyncStorage): Storage {
     }
   }
 
+  function reportUnreadable(key: string): [] {
+    status.setState(({ unreadableKeys }) => ({ unreadableKeys: [...unreadableKeys, key] }));
+    return [];
+  }
+
+  async function readSeparately(keys: readonly string[]): ReturnType<StorageBackend['multiGet']> {
+    const pairs = [];
+    // In sequence, because AsyncStorage merges concurrent reads into one batch.
+    for (const key of keys) {
+      pairs.push(...(await backend.multiGet([key]).catch(() => reportUnreadable(key))));
+    }
+    return pairs;
+  }
+
   function enqueueWrite(performWrite: () => Promise<void>): void {
     lastWrite = lastWrite.then(() => retryUntilWritten(performWrite));
   }
@@ -58,13 +70,13 @@ export function createStorage(backend: StorageBackend = AsyncStorage): Storage {
     getKeys: () => backend.getAllKeys(),
     async read(keys, schema) {
       if (keys.length === 0) return [];
-      const pairs = await backend.multiGet(keys);
+      // One row that Android cannot read fails its whole batch, so the batch is read again by key.
+      const pairs = await backend.multiGet(keys).catch(() => readSeparately(keys));
       return pairs.flatMap(([key, json]) => {
         try {
           return json === null ? [] : [schema.parse(JSON.parse(json))];
         } catch {
-          status.setState(({ unreadableKeys }) => ({ unreadableKeys: [...unreadableKeys, key] }));
-          return [];
+          return reportUnreadable(key);
         }
       });
     },

@@ -70,3 +70,9 @@ it('stores no download that arrives after signing out', async () => {
 
   expect(otherPhone.workouts.getState().items).toEqual([]);
 });
+
+it('asks again for a third account, even if the log never synced with the second', async () => {
+  await completeSignIn(phone, buildAuthResult(OTHER_EMAIL));
+
+  expect(isOtherAccount(phone, buildAuthResult('third@example.com'))).toBe(true);
+});

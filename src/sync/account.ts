@@ -13,16 +13,16 @@ export function isOtherAccount(stores: Stores, result: AuthResult): boolean {
   return accountUid !== null && accountUid !== result.account.uid;
 }
 
-/** Makes the log a guest's again, so that all of it uploads to the next account. */
-async function detachLog(stores: Stores): Promise<void> {
+/** Assigns the log to `accountUid`, or to no account, and queues all of it for upload. */
+async function reassignLog(stores: Stores, accountUid: string | null): Promise<void> {
   await waitUntilLoaded(stores);
   mapCollections(stores, (collection) => collection.resetSyncState());
-  stores.syncCursor.update({ accountUid: null, since: null });
+  stores.syncCursor.update({ accountUid, since: null });
 }
 
 /** If `isOtherAccount`, the caller asks the user first: the log is added to the new account. */
 export async function completeSignIn(stores: Stores, result: AuthResult): Promise<void> {
-  if (isOtherAccount(stores, result)) await detachLog(stores);
+  if (isOtherAccount(stores, result)) await reassignLog(stores, result.account.uid);
   await stores.services.tokenStore.setToken(result.token);
   stores.auth.update({ account: result.account });
 }
@@ -59,5 +59,5 @@ export async function deleteAccount(stores: Stores): Promise<void> {
   const api = createApiClient(apiTransport, await tokenStore.getToken());
   await checkResponse(api.DELETE('/account'));
   await clearAccount(stores);
-  await detachLog(stores);
+  await reassignLog(stores, null);
 }

@@ -21,6 +21,7 @@ function editWorkout({ workouts }: Phone, seed: number) {
 
 async function syncWithFailure(phone: Phone, failure: FakeApi['failure']) {
   phone.services.apiTransport.failure = failure;
+  phone.services.apiTransport.failsUploadsOnly = failure === 'lostResponse';
   await runSync(phone).catch(() => {});
   phone.services.apiTransport.failure = null;
 }

@@ -5,8 +5,8 @@ import { isQueued, type RecordVersion } from '@/store/stored-record';
 
 export type ApiRecord = ApiSchemas['SyncRecord'];
 
-/** An API record with the server's verdict: null if it is stored there, else why it is not. */
-export type AnsweredRecord = ApiRecord & { syncError: string | null };
+/** `syncError` is null if the server has stored the record, and otherwise its reason not to. */
+export type RecordWithSyncError = ApiRecord & { syncError: string | null };
 
 export type RecordHandler = <Data>(
   collection: Collection<Data>,
@@ -37,14 +37,14 @@ export function getQueuedRecords(collections: Collections): ApiRecord[] {
 /** Calls `handle` once per collection, with the records of its type. */
 export function dispatchRecords(
   collections: Collections,
-  records: AnsweredRecord[],
+  records: RecordWithSyncError[],
   handle: RecordHandler,
 ): void {
   function selectRecords<Type extends ApiRecord['type']>(
     type: Type,
-  ): Extract<AnsweredRecord, { type: Type }>[] {
+  ): Extract<RecordWithSyncError, { type: Type }>[] {
     return records.filter(
-      (record): record is Extract<AnsweredRecord, { type: Type }> => record.type === type,
+      (record): record is Extract<RecordWithSyncError, { type: Type }> => record.type === type,
     );
   }
   handle(collections.bodyStats, selectRecords('bodyStats'));

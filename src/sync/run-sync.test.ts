@@ -1,6 +1,7 @@
 import { SPLITS } from '@/catalog/split-definitions';
 import { getBodyStats, getWeek } from '@/store/collections';
-import { completeOnboarding } from '@/store/plan-actions';
+import { changePlanWithUndo, deleteWorkout, saveWorkout } from '@/store/plan-actions';
+import { applySplit, completeOnboarding } from '@/store/split-actions';
 import { buildFinishedSession, buildWorkout, DAY, NOW } from '@test/builders';
 import { FakeApi } from '@test/FakeApi';
 import { EMAIL, launchPhone, launchSignedInPhone, type Phone } from '@test/phone';
@@ -124,6 +125,7 @@ it.each(['offline', 'lostResponse', 401, 403, 429, 500] as const)(
   async (failure) => {
     saveName(phone, 'Push');
     api.failure = failure;
+    api.failsUploadsOnly = true;
 
     await expect(runSync(phone)).rejects.toThrow();
 
@@ -151,4 +153,45 @@ it('reports a rejected record once', async () => {
   expect(showNotice.mock.calls).toEqual([
     ["1 item couldn't be backed up, but will stay on this phone."],
   ]);
+});
+
+it('keeps a split that was picked on Week after another phone had dropped it', async () => {
+  completeOnboarding(phone, 'kg', SPLITS[0]);
+  await runSync(phone);
+  applySplit(phone, SPLITS[2]!, 'kg', NOW);
+  applySplit(otherPhone, SPLITS[0], 'kg', NOW + 1);
+
+  await syncInOrder(phone, otherPhone, phone);
+
+  expect(getWeek(phone).flatMap((workout) => workout?.name ?? [])).toEqual([
+    'Push',
+    'Pull',
+    'Legs',
+  ]);
+});
+
+it('does not overwrite an edited split workout by saving or restoring an unedited one', async () => {
+  [phone, otherPhone].forEach((stores) => completeOnboarding(stores, 'kg', SPLITS[0]));
+  const workout = getWeek(phone)[0]!;
+  phone.workouts.save(workout.id, { ...workout, name: 'Mine' }, Date.now() - DAY);
+
+  saveWorkout(otherPhone, workout, [0]);
+  changePlanWithUndo(otherPhone, 'Deleted', () => deleteWorkout(otherPhone, workout.id));
+  otherPhone.messages.getState().toast?.onUndo?.();
+  await syncInOrder(phone, otherPhone);
+
+  expect(getWeek(otherPhone)[0]?.name).toBe('Mine');
+});
+
+it('uploads no displaced split workout after an interrupted first download', async () => {
+  completeOnboarding(phone, 'kg', SPLITS[0]);
+  completeOnboarding(otherPhone, 'kg', SPLITS[1]!);
+  await runSync(phone);
+  api.onResponse = () => (api.failure = 'offline');
+  await expect(runSync(otherPhone)).rejects.toThrow();
+
+  Object.assign(api, { failure: null, onResponse() {} });
+  await runSync(otherPhone);
+
+  expect(api.getRecords(EMAIL).filter(({ type }) => type === 'workout')).toHaveLength(3);
 });

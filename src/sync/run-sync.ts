@@ -3,7 +3,7 @@ import { formatCount } from '@/domain/text/quantities';
 import { getWeek } from '@/store/collections';
 import type { Stores } from '@/store/create-stores';
 import { waitUntilLoaded } from '@/store/load-stores';
-import { removeDisplacedSplitWorkouts } from '@/store/plan-actions';
+import { removeDisplacedSplitWorkouts, restoreScheduledSplitWorkouts } from '@/store/split-actions';
 
 import { refreshAccount } from './account';
 import { type AuthorizedRequest, createAuthorizedRequest } from './authorized-request';
@@ -15,20 +15,29 @@ const MAX_BATCH_RECORD_COUNT = 200;
 /** At most 3 bytes per UTF-16 code unit, so this stays below the server's limit of 2 MB. */
 const MAX_BATCH_JSON_LENGTH = 600_000;
 
-async function downloadRecords(stores: Stores, request: AuthorizedRequest): Promise<void> {
+function mergePage(stores: Stores, pageRecords: ApiRecord[]): void {
   const previousWeek = getWeek(stores);
-  const isFirstSync = stores.syncCursor.getState().since === null;
+  const previousRecords = stores.workouts.getState().records;
+  const records = pageRecords.map((record) => ({ ...record, syncError: null }));
+  dispatchRecords(stores, records, mergeDownloadedRecords);
+
+  restoreScheduledSplitWorkouts(stores, previousWeek);
+  const unsyncedWorkouts = previousWeek.filter(
+    (workout) => workout && !previousRecords.get(workout.id)?.synced,
+  );
+  removeDisplacedSplitWorkouts(stores, unsyncedWorkouts);
+}
+
+async function downloadRecords(stores: Stores, request: AuthorizedRequest): Promise<void> {
   let hasMore = true;
   while (hasMore) {
     const query = { since: stores.syncCursor.getState().since ?? undefined };
     const page = await request((api) => readResponse(api.GET('/sync', { params: { query } })));
-    const records = page.records.map((record) => ({ ...record, syncError: null }));
-    dispatchRecords(stores, records, mergeDownloadedRecords);
+    mergePage(stores, page.records);
     // Storage writes land in order, so the cursor is never ahead of the stored records.
     stores.syncCursor.update({ since: page.nextSince });
     hasMore = page.hasMore;
   }
-  if (isFirstSync) removeDisplacedSplitWorkouts(stores, previousWeek);
 }
 
 function getNextBatch(stores: Stores): ApiRecord[] {
@@ -46,11 +55,11 @@ async function uploadRecords(stores: Stores, request: AuthorizedRequest): Promis
   for (let records = getNextBatch(stores); records.length > 0; records = getNextBatch(stores)) {
     const body = { records };
     const { results } = await request((api) => readResponse(api.PUT('/sync', { body })));
-    const answeredRecords = records.map((record, index) => ({
+    const uploadedRecords = records.map((record, index) => ({
       ...record,
       syncError: results[index]?.reason ?? null,
     }));
-    dispatchRecords(stores, answeredRecords, markUploadedRecords);
+    dispatchRecords(stores, uploadedRecords, markUploadedRecords);
 
     const rejectedCount = results.filter(({ status }) => status === 'rejected').length;
     if (rejectedCount > 0) {

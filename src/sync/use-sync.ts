@@ -17,6 +17,7 @@ import { usePremium } from '@/store/use-premium';
 import { refreshAccount } from './account';
 import { subscribeLiveUpdates } from './live-updates';
 import { getQueuedRecords } from './record-mapper';
+import { hasRejectedRecords } from './rejected-records';
 import { runSync } from './run-sync';
 
 const SYNC_QUERY_KEY = 'sync';
@@ -24,8 +25,11 @@ const MAX_RETRY_COUNT = 2;
 const FAILED_REFETCH_INTERVAL_MS = MS_PER_MINUTE;
 const ACCOUNT_STALE_TIME_MS = 5 * MS_PER_MINUTE;
 
-/** `refused`: the server does not accept this phone's purchase for the account. */
-export type SyncStatus = 'off' | 'syncing' | 'synced' | 'offline' | 'refused';
+/**
+ * `refused`: the server does not accept this phone's purchase for the account.
+ * `incomplete`: it has rejected at least one record.
+ */
+export type SyncStatus = 'off' | 'syncing' | 'synced' | 'offline' | 'refused' | 'incomplete';
 
 function isRefusal(error: Error | null): boolean {
   return error instanceof ApiError && error.status < 500 && error.status !== 429;
@@ -60,11 +64,13 @@ export async function requestSync(queryClient: QueryClient): Promise<void> {
 }
 
 export function useSyncStatus(): SyncStatus {
+  const stores = useStores();
   const { isEnabled, isPaused, isFetching, isPending, failureReason } = useSyncQuery();
   if (!isEnabled) return 'off';
   if (isRefusal(failureReason)) return 'refused';
   if (isPaused || failureReason) return 'offline';
-  return isFetching || isPending ? 'syncing' : 'synced';
+  if (isFetching || isPending) return 'syncing';
+  return hasRejectedRecords(stores) ? 'incomplete' : 'synced';
 }
 
 /** Syncs at launch, on foreground, on reconnect, after a change and on a live update. */

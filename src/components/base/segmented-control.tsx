@@ -51,7 +51,8 @@ export function SegmentedControl<Value>({
               onChange(option.value);
             }}
           >
-            <View style={[styles.segment, isSelected && selectedStyle]}>
+            {/* Android drops the corner radius of a flattened view that later gets a color. */}
+            <View collapsable={false} style={[styles.segment, isSelected && selectedStyle]}>
               <Text
                 variant="captionStrong"
                 color={isSelected ? selectedColor : 'textMuted'}

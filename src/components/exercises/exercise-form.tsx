@@ -6,7 +6,7 @@ import { getBundledExercises } from '@/catalog/bundled-exercises';
 import { createExerciseDraft, createExerciseDraftSchema } from '@/domain/custom-exercise';
 import { EQUIPMENT_TYPES, type Exercise } from '@/domain/exercise';
 import { createId } from '@/services/create-id';
-import { saveCustomExercise } from '@/store/plan-actions';
+import { saveCustomExercise } from '@/store/custom-exercise-actions';
 import { useCustomExercises } from '@/store/selectors';
 import { useStores } from '@/store/stores-context';
 

@@ -15,7 +15,6 @@ interface NumberSheetProps {
   hint: string;
   value: number | null;
   range: NumberRange;
-  /** Called only with a valid value that the user entered. */
   onSubmit: (value: number) => void;
   onClose: () => void;
 }
@@ -28,17 +27,13 @@ export function NumberSheet({
   onSubmit,
   onClose,
 }: NumberSheetProps): ReactElement {
-  const [initialInput] = useState(createKeypadInput(value));
-  const [input, setInput] = useState(initialInput);
+  const [input, setInput] = useState(createKeypadInput(value));
   const [error, setError] = useState<string | null>(null);
 
   function confirmInput(): void {
-    // Submitting an untouched value would replace the stored one with its rounded form.
-    if (input !== initialInput) {
-      const parsed = parseNumber(input.text, range);
-      if (parsed.error !== null) return setError(parsed.error);
-      onSubmit(parsed.value);
-    }
+    const parsed = parseNumber(input.text, range);
+    if (parsed.error !== null) return setError(parsed.error);
+    onSubmit(parsed.value);
     onClose();
   }
 

@@ -77,6 +77,7 @@ export function SetCells({
           color={isEdited ? 'accent' : color}
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={styles.text}
         >
           {text}
         </Text>
@@ -114,6 +115,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.field,
   },
+  // On iOS, fitting text that has a line height can shrink it to the minimum size.
+  text: { lineHeight: undefined },
   edited: { backgroundColor: colors.display, boxShadow: `inset 0 0 0 2px ${colors.accent}` },
   weightColumn: { flex: 1.25 },
   quantityColumn: { flex: 1 },

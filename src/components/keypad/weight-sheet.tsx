@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { MAX_WEIGHT_KG } from '@/domain/entry';
 import { createWeightRange } from '@/domain/number-input';
 import { getPlateIncrement } from '@/domain/weights/plates';
-import { convertFromKg, convertToKg } from '@/domain/weights/units';
+import { convertFromKg, convertToKg, keepStoredWeight } from '@/domain/weights/units';
 import { useBodyStats } from '@/store/selectors';
 
 import { NumberSheet } from './number-sheet';
@@ -34,7 +34,9 @@ export function WeightSheet({
     <NumberSheet
       value={weightKg === null ? null : convertFromKg(weightKg, gym.unit)}
       range={createWeightRange(minKg, maxKg, step ?? getPlateIncrement(gym), gym.unit)}
-      onSubmit={(weight) => onSubmit(convertToKg(weight, gym.unit))}
+      onSubmit={(weight) =>
+        onSubmit(keepStoredWeight(convertToKg(weight, gym.unit), weightKg, gym.unit))
+      }
       {...props}
     />
   );

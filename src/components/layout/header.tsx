@@ -1,18 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 
+import { navigateBack } from './navigation';
 import { Row } from './row';
 import { IconButton } from '../base/icon-button';
 import { Text } from '../base/text';
-
-/** A screen that was opened by a link has nothing to go back to, and goes to Today. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 export function CloseButton({ onPress }: { onPress: () => void }): ReactElement {
   return <IconButton icon="close" label="Close" onPress={onPress} />;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from './empty-state';
-import { navigateBack } from './header';
+import { navigateBack } from './navigation';
 import { Footer, Screen } from './screen';
 import { Button } from '../base/button';
 import type { IconName } from '../base/icon';

@@ -36,13 +36,17 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
         key={id}
         role="dialog"
         aria-label={label}
-        aria-modal={!isCovered}
+        collapsable={false}
         aria-hidden={isCovered}
         onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}
+        style={styles.layer}
       >
         {children}
       </View>
     </Portal>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+});

@@ -20,10 +20,13 @@ import { useScreenInsets } from '../layout/screen-metrics';
 const HANDLE_HEIGHT = 25;
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const sheet = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
-      accessibilityLabel="Dismiss"
+      accessible={false}
+      // A plain close is cancelled if the content's height changes, as when the keyboard hides.
+      onPress={() => sheet.forceClose()}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.7}

@@ -5,8 +5,7 @@ import { type Split, SPLITS } from '@/catalog/split-definitions';
 import { createSplitWeek } from '@/catalog/splits';
 import { colors, radii, spacing } from '@/constants/theme';
 import { formatWeekday } from '@/domain/dates';
-import { sumBy } from '@/domain/lists';
-import { estimateWorkoutMinutes } from '@/domain/pacing/duration';
+import { estimateWeekMinutes } from '@/domain/pacing/duration';
 import { formatList } from '@/domain/text/quantities';
 import { useDurationMultiplier } from '@/store/selectors';
 
@@ -24,9 +23,7 @@ interface SplitCardProps {
 function SplitCard({ split, isSelected, onPress }: SplitCardProps): ReactElement {
   const multiplier = useDurationMultiplier();
   const week = createSplitWeek(split, 'kg');
-  const totalMinutes = sumBy(week, (workout) =>
-    workout ? estimateWorkoutMinutes(workout, multiplier) : 0,
-  );
+  const totalMinutes = estimateWeekMinutes(week, multiplier);
   const averageMinutes = 5 * Math.round(totalMinutes / split.workouts.length / 5);
   const days = formatList(split.workouts.map(({ weekday }) => formatWeekday(weekday, 'long')));
   return (

@@ -3,6 +3,7 @@ import {
   buildExercise,
   buildFinishedSession,
   buildSession,
+  buildWorkout,
   createTestId,
   getPendingSetIds,
   getWeights,
@@ -12,7 +13,7 @@ import {
 
 import { createReplacement } from '../planning/prefill';
 import type { CurrentSession } from '../session';
-import { swapExercise } from './exercise-swap';
+import { preferPlannedValues, swapExercise } from './exercise-swap';
 
 const history = [buildFinishedSession([buildEntry('Z', { weight: 40 })])];
 
@@ -57,4 +58,17 @@ it('replaces reps with seconds for a timed exercise', () => {
     .sets;
 
   expect([set?.reps, set?.holdSeconds]).toEqual([undefined, 30]);
+});
+
+it('restores the entry when it is swapped back', () => {
+  const session = pressDone(buildSession(), 1);
+  const swapped = swapFirstEntry(session);
+  const entry = swapped.entries[1]!;
+  const replacement = preferPlannedValues(
+    createReplacement(buildExercise('A'), [], KG_GYM),
+    entry,
+    buildWorkout(),
+  );
+
+  expect(swapExercise(swapped, entry.id, replacement, KG_GYM, createTestId)).toEqual(session);
 });

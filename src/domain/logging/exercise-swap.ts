@@ -1,14 +1,22 @@
-import { ENTRY_LIMIT_MESSAGE } from '../entry';
+import { ENTRY_LIMIT_MESSAGE, MAX_SET_COUNT, SET_LIMIT_MESSAGE } from '../entry';
 import { createExerciseSnapshot } from '../exercise';
 import type { CreateId } from '../fields';
 import { findGroup } from '../groups';
 import { assertWithinLimit } from '../limit-error';
 import { createPendingSet, updateWarmupWeights } from './session-start';
 import { isEntryBegun, isSetPending } from './steps';
+import { getCountedSets } from '../history/session-totals';
+import { splitBefore } from '../lists';
 import { convertSetValues, type Replacement } from '../planning/prefill';
-import { type CurrentSession, type LoggedSet, MAX_SESSION_ENTRY_COUNT } from '../session';
+import {
+  type CurrentSession,
+  type LoggedSet,
+  MAX_SESSION_ENTRY_COUNT,
+  type SessionEntry,
+} from '../session';
 import { canHaveWarmup } from '../weights/derived-weights';
 import type { GymSetup } from '../weights/plates';
+import type { Workout } from '../workout';
 
 function convertSets(sets: LoggedSet[], replacement: Replacement, gym: GymSetup): LoggedSet[] {
   const keepsWarmups = canHaveWarmup(replacement.exercise, replacement.prefill.weight);
@@ -22,6 +30,42 @@ function convertSets(sets: LoggedSet[], replacement: Replacement, gym: GymSetup)
     convertedSets.push(createPendingSet(set.id, kind, values));
   }
   return convertedSets;
+}
+
+/** Joins the two parts of an entry that was swapped and then swapped back. */
+function mergeSplitEntries(entries: SessionEntry[]): SessionEntry[] {
+  const runs = splitBefore(entries, ({ plannedEntryId, exerciseId }, index) => {
+    const previous = entries[index - 1];
+    return (
+      !plannedEntryId ||
+      plannedEntryId !== previous?.plannedEntryId ||
+      exerciseId !== previous.exerciseId
+    );
+  });
+  return runs.map((run) =>
+    run.reduce((merged, { sets, supersetWithNext, isSkipped }) => {
+      const mergedEntry = {
+        ...merged,
+        supersetWithNext,
+        isSkipped,
+        sets: [...merged.sets, ...sets],
+      };
+      assertWithinLimit(getCountedSets(mergedEntry).length, MAX_SET_COUNT, SET_LIMIT_MESSAGE);
+      return mergedEntry;
+    }),
+  );
+}
+
+/** Swapping back to the planned exercise restores its planned weight. */
+export function preferPlannedValues(
+  replacement: Replacement,
+  entry: SessionEntry,
+  plan: Workout | null,
+): Replacement {
+  const plannedEntry = plan?.entries.find(
+    ({ id, exerciseId }) => id === entry.plannedEntryId && exerciseId === replacement.exercise.id,
+  );
+  return { ...replacement, prefill: plannedEntry?.sets[0] ?? replacement.prefill };
 }
 
 /** Replaces the exercise of the pending sets. Completed sets stay in an entry of their own. */
@@ -55,5 +99,5 @@ export function swapExercise(
     ];
   });
   assertWithinLimit(entries.length, MAX_SESSION_ENTRY_COUNT, ENTRY_LIMIT_MESSAGE);
-  return { ...session, entries };
+  return { ...session, entries: mergeSplitEntries(entries) };
 }

@@ -108,6 +108,11 @@ export function getLastCompletedStep(steps: Step[]): Step | null {
   return findMaxBy(completedSteps, (step) => Date.parse(step.set.completedAt ?? '')) ?? null;
 }
 
+/** Includes warmups. */
+export function countCompletedSteps(schedule: Schedule): number {
+  return getSteps(schedule).filter((step) => step.set.completed).length;
+}
+
 export function isRoundPending(steps: Step[], round: Round): boolean {
   return steps.some((step) => step.round === round && isSetPending(step.entry, step.set));
 }

@@ -12,6 +12,7 @@ import {
   type Schedule,
   type Step,
 } from '../logging/steps';
+import type { Week } from '../planning/week';
 import type { Session } from '../session';
 import type { Workout } from '../workout';
 
@@ -36,7 +37,7 @@ function getRestMinutesBetween(previousStep: Step, step: Step): number {
 }
 
 /** The one estimator. Rests count even if the timer is off. */
-export function estimatePendingSteps(schedule: Schedule, multiplier: number): StepEstimate[] {
+function estimatePendingSteps(schedule: Schedule, multiplier: number): StepEstimate[] {
   const steps = getSteps(schedule);
   const pendingSteps = steps.filter((step) => isSetPending(step.entry, step.set));
   const begunEntries = new Set(schedule.entries.filter(isEntryBegun));
@@ -58,6 +59,10 @@ export function estimatePendingMinutes(schedule: Schedule, multiplier: number): 
 
 export function estimateWorkoutMinutes(workout: Workout, multiplier: number): number {
   return Math.round(estimatePendingMinutes(createSchedule(workout), multiplier));
+}
+
+export function estimateWeekMinutes(week: Week, multiplier: number): number {
+  return sumBy(week, (workout) => (workout ? estimateWorkoutMinutes(workout, multiplier) : 0));
 }
 
 /** Returns how many minutes shorter `workout` would be without each entry, by entry id. */

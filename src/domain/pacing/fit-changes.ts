@@ -8,12 +8,13 @@ export interface FitChange {
   savedMinutes: number;
 }
 
-function describeRestChanges(before: Schedule, after: Schedule): string {
-  const descriptions = after.entries.flatMap((entry, index) => {
-    const secondsBefore = before.entries[index]?.restSeconds ?? before.restSeconds;
+/** Returns "90 s to 60 s, 180 s to 120 s", or an empty string if no rest differs. */
+export function describeRestChanges(before: FitInput['plan'], after: Schedule): string {
+  const descriptions = after.entries.flatMap((entry) => {
+    const secondsBefore =
+      (before.entries.find(({ id }) => id === entry.id) ?? entry).restSeconds ?? before.restSeconds;
     const secondsAfter = entry.restSeconds ?? after.restSeconds;
-    const isChanged = hasPendingSet(entry) && secondsAfter !== secondsBefore;
-    return isChanged ? [`${secondsBefore} s to ${secondsAfter} s`] : [];
+    return secondsAfter !== secondsBefore ? [`${secondsBefore} s to ${secondsAfter} s`] : [];
   });
   return [...new Set(descriptions)].join(', ');
 }
@@ -28,7 +29,10 @@ export function listFitChanges({ schedule, getMinutes }: FitInput, fitted: Sched
     current = next;
   }
 
-  const restDetail = describeRestChanges(schedule, fitted);
+  const restDetail = describeRestChanges(schedule, {
+    ...fitted,
+    entries: fitted.entries.filter(hasPendingSet),
+  });
   if (restDetail) {
     const entries = schedule.entries.map((entry, index) => ({
       ...entry,

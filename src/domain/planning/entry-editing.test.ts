@@ -62,14 +62,18 @@ it('keeps the sets when the exercise is replaced', () => {
   ).toMatchObject({ exerciseId: 'Z', sets: entry.sets });
 });
 
-it('takes new weights when the replacement uses other equipment', () => {
+it('scales the weights when the replacement uses other equipment', () => {
   const replacement = createReplacement(buildExercise('Z', { equipment: 'dumbbell' }), [], KG_GYM);
 
   expect(
     describeSets(
-      replaceExercise(buildEntry('A', { sets: [{ reps: 12 }, {}] }), replacement, KG_GYM),
+      replaceExercise(
+        buildEntry('A', { sets: [{ reps: 12 }, { weight: 90 }] }),
+        replacement,
+        KG_GYM,
+      ),
     ),
-  ).toBe('10×12, 10×8');
+  ).toBe('10×12, 15×8');
 });
 
 it('prefills a new entry from its last session', () => {

@@ -3,9 +3,9 @@ import { createExerciseSnapshot } from '../exercise';
 import type { CreateId } from '../fields';
 import { assertWithinLimit } from '../limit-error';
 import { updateById } from '../lists';
-import { applySetChange, getQuantity, type SetChange } from '../set-values';
+import { applySetChange, getQuantity, pickSetValues, type SetChange } from '../set-values';
 import { getDropKg } from '../weights/derived-weights';
-import type { GymSetup } from '../weights/plates';
+import { type GymSetup, scaleWeightKg } from '../weights/plates';
 import { isSameWeight } from '../weights/units';
 import type { PlannedSet, WorkoutEntry } from '../workout';
 import { convertSetValues, type Replacement } from './prefill';
@@ -64,11 +64,17 @@ export function toggleDropSet(entry: WorkoutEntry, setId: string, gym: GymSetup)
   return { ...entry, sets };
 }
 
+/** Working sets keep their proportion to the first one, so that a pyramid stays a pyramid. */
 function convertSets(entry: WorkoutEntry, replacement: Replacement, gym: GymSetup): PlannedSet[] {
+  const firstKg = entry.sets[0]?.weight ?? 0;
   const sets: PlannedSet[] = [];
   for (const set of entry.sets) {
     const values = convertSetValues(set, replacement, set.isDrop ? sets.at(-1) : undefined, gym);
-    sets.push({ id: set.id, isDrop: set.isDrop, ...values });
+    const isScaled = !set.isDrop && firstKg >= 1 && !isSameWeight(set.weight, firstKg, gym.unit);
+    const weight = isScaled
+      ? scaleWeightKg(values.weight, set.weight / firstKg, gym)
+      : values.weight;
+    sets.push({ id: set.id, isDrop: set.isDrop, ...values, weight });
   }
   return sets;
 }
@@ -90,14 +96,20 @@ export function replaceExercise(
   return { ...entry, exerciseId: exercise.id, exercise: createExerciseSnapshot(exercise), sets };
 }
 
-/** Updates the entry's copy of an edited custom exercise. */
+/** Updates the entry's copy of an edited custom exercise. The weights stay. */
 export function refreshExercise(
   entry: WorkoutEntry,
-  replacement: Replacement,
-  gym: GymSetup,
+  { exercise, prefill }: Replacement,
 ): WorkoutEntry {
-  const { exercise } = replacement;
   if (entry.exerciseId !== exercise.id) return entry;
-  if (entry.exercise.isTimed !== exercise.isTimed) return replaceExercise(entry, replacement, gym);
-  return { ...entry, exercise: createExerciseSnapshot(exercise) };
+  const sets =
+    entry.exercise.isTimed === exercise.isTimed
+      ? entry.sets
+      : entry.sets.map(({ id, isDrop, weight }) => ({
+          ...pickSetValues(prefill),
+          id,
+          isDrop,
+          weight,
+        }));
+  return { ...entry, exercise: createExerciseSnapshot(exercise), sets };
 }

@@ -8,6 +8,8 @@ export type Week = (Workout | null)[];
 export interface WeekProgress {
   /** The weekdays of this week on which a session was finished. */
   doneWeekdays: number[];
+  /** Each weekday's sessions this week, newest first. */
+  sessionsByWeekday: Session[][];
   /** The planned days, or the days trained if there are more of those. */
   totalCount: number;
 }
@@ -47,8 +49,15 @@ export function getWeekProgress(
   today: LocalDate,
 ): WeekProgress {
   const weekStart = getWeekStart(today);
-  const dates = sessions.filter(({ date }) => date >= weekStart).map(({ date }) => date);
-  const doneWeekdays = WEEKDAYS.filter((day) => dates.includes(addLocalDays(weekStart, day)));
+  const weekSessions = sessions.filter(({ date }) => date >= weekStart);
+  const sessionsByWeekday = WEEKDAYS.map((day) =>
+    weekSessions.filter(({ date }) => date === addLocalDays(weekStart, day)),
+  );
+  const doneWeekdays = WEEKDAYS.filter((day) => sessionsByWeekday[day]?.length);
   const plannedCount = week.filter((workout) => workout !== null).length;
-  return { doneWeekdays, totalCount: Math.max(plannedCount, doneWeekdays.length) };
+  return {
+    doneWeekdays,
+    sessionsByWeekday,
+    totalCount: Math.max(plannedCount, doneWeekdays.length),
+  };
 }

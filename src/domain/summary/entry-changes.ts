@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 import type { WeightUnit } from '../body';
 import { MAX_ENTRY_COUNT } from '../entry';
 import { getCompletedWorkingSets } from '../history/exercise-history';
@@ -11,7 +13,9 @@ import { formatCount } from '../text/quantities';
 import { formatSetScheme } from '../text/set-text';
 import type { PlannedSet, WorkoutEntry } from '../workout';
 import { type PlanChange, updatePlannedEntry } from './plan-change';
-import { findWeightChange } from './weight-change';
+import { findMaxBy } from '../lists';
+import { findWeightChange, hasOneWorkingWeight } from './weight-change';
+import { getResistance } from '../weights/derived-weights';
 
 function convertToPlannedSets(sets: LoggedSet[]): PlannedSet[] {
   return clearFirstDropFlag(
@@ -44,16 +48,30 @@ function findSetsChange(planned: WorkoutEntry, performed: SessionEntry): PlanCha
     title: planned.exercise.name,
     detail: `${describeSets(planned.sets)} → ${describeSets(sets)}`,
     isSelectedByDefault: false,
-    apply: (workout) => updatePlannedEntry(workout, planned, (entry) => ({ ...entry, sets })),
+    apply: (workout) =>
+      updatePlannedEntry(workout, planned, (entry) => {
+        const isEditedSinceStart = !dequal(entry.sets, planned.sets);
+        return isEditedSinceStart ? entry : { ...entry, sets };
+      }),
   };
 }
 
 /** Proposes the swapped-in exercise, with as many working sets as were planned. */
-function findSwapChange(planned: WorkoutEntry, performed: SessionEntry): PlanChange | null {
+function findSwapChange(
+  planned: WorkoutEntry,
+  performed: SessionEntry,
+  unit: WeightUnit,
+): PlanChange | null {
   const [firstSet] = getWorkingSets(performed);
   if (!firstSet || (performed.isSkipped && !isEntryBegun(performed))) return null;
+  const topSet =
+    findMaxBy(getCompletedWorkingSets(performed), (set) =>
+      getResistance(set.weight, performed.exercise, unit),
+    ) ?? firstSet;
   const sets = planned.sets.flatMap(({ id, isDrop }) => {
-    const source = performed.sets.find((set) => set.id === id) ?? (isDrop ? undefined : firstSet);
+    const ownSet = performed.sets.find((set) => set.id === id && (set.kind === 'drop') === isDrop);
+    const workingSet = hasOneWorkingWeight(planned, unit) ? topSet : (ownSet ?? firstSet);
+    const source = isDrop ? ownSet : workingSet;
     return source ? [{ id, isDrop, ...pickSetValues(source) }] : [];
   });
   const { exerciseId, exercise, note } = performed;
@@ -97,7 +115,7 @@ export function findEntryChanges(
   return [
     performed && entries.length === 1 ? findSetsChange(planned, performed) : null,
     performed ? findWeightChange(planned, performed, unit) : null,
-    swappedEntry ? findSwapChange(planned, swappedEntry) : null,
+    swappedEntry ? findSwapChange(planned, swappedEntry, unit) : null,
   ];
 }
 

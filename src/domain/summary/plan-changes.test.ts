@@ -55,7 +55,7 @@ it.each([
   ['Added, 3 × 8', false, addSessionEntries(session, [buildEntry('D')])],
   ['B + C, A', false, moveGroupToEnd(session, 'A')],
   ['A, B, C', false, unlinkEntry(session, 'C')],
-  ['90 s → 60 s', false, { ...session, restSeconds: 60 }],
+  ['90 s to 60 s', false, { ...session, restSeconds: 60 }],
   ['On → off', false, { ...session, restOn: false }],
   ['60 → 40 min', false, { ...session, targetMinutes: 40 }],
 ])('lists "%s", selected by default: %p', (detail, isSelectedByDefault, changedSession) => {
@@ -107,4 +107,42 @@ it('leaves an entry alone that was replaced in the editor during the session', (
   const changes = getPlanChanges(plan, pressDone(editSet(session, 'A1', 'weight', 65)), 'kg');
 
   expect(applyPlanChanges(editedPlan, changes)).toEqual(editedPlan);
+});
+
+it('leaves sets alone that were changed in the editor during the session', () => {
+  const editedPlan = buildWorkout([buildEntry('A', { weight: 80 })]);
+  const performed = pressDone(editSet(editSet(session, 'A1', 'weight', 65), 'A3', 'reps', 6));
+
+  expect(applyPlanChanges(editedPlan, getPlanChanges(plan, performed, 'kg'))).toEqual(editedPlan);
+});
+
+it('keeps an added back-off set light when the plan gets heavier', () => {
+  const performed = pressDone(
+    buildSession([buildEntry('A', { weight: 65, sets: [{}, {}, {}, { weight: 40 }] })]),
+  );
+
+  expect(getWeights(applyAllChanges(performed, buildWorkout()))).toEqual([65, 65, 65, 40]);
+});
+
+it('plans a swapped-in exercise at one weight if the planned one had one', () => {
+  const swapped = swapExercise(session, 'A', replacement, KG_GYM, createTestId);
+
+  expect(getWeights(applyAllChanges(pressDone(editSet(swapped, 'A3', 'weight', 70))))).toEqual([
+    70, 70, 70,
+  ]);
+});
+
+it('selects a heavier working weight whatever happened in the drop set', () => {
+  const dropPlan = buildWorkout([buildEntry('A', { sets: [{}, { weight: 40, isDrop: true }] })]);
+  const sets = [{ weight: 65 }, { weight: 45, reps: 5, isDrop: true }];
+
+  const changes = getPlanChanges(
+    dropPlan,
+    pressDone(buildSession([buildEntry('A', { sets })])),
+    'kg',
+  );
+
+  expect(changes.filter((change) => change.isSelectedByDefault)).toMatchObject([
+    { id: 'weight/A' },
+  ]);
 });

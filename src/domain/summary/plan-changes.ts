@@ -1,5 +1,6 @@
 import type { WeightUnit } from '../body';
 import { getGroups, joinGroups } from '../groups';
+import { describeRestChanges } from '../pacing/fit-changes';
 import type { Session } from '../session';
 import type { Workout, WorkoutEntry } from '../workout';
 import { findAdditionChange, findEntryChanges } from './entry-changes';
@@ -42,16 +43,12 @@ function findRestLengthChange(plan: Workout, session: Session): PlanChange | nul
     return (session.entries.find((other) => other.plannedEntryId === entry.id) ?? entry)
       .restSeconds;
   }
-  const descriptions = plan.entries.flatMap((entry) => {
-    const plannedSeconds = entry.restSeconds ?? plan.restSeconds;
-    const seconds = getSessionRest(entry) ?? session.restSeconds;
-    return seconds === plannedSeconds ? [] : [`${plannedSeconds} s → ${seconds} s`];
-  });
-  if (descriptions.length === 0) return null;
+  const detail = describeRestChanges(plan, session);
+  if (!detail) return null;
   return {
     id: 'restSeconds',
     title: 'Shorter rests',
-    detail: [...new Set(descriptions)].join(', '),
+    detail,
     isSelectedByDefault: false,
     apply: (workout) => ({
       ...workout,

@@ -22,7 +22,7 @@ function isImprovement(set: LoggedSet, planned: WorkoutEntry, unit: WeightUnit):
   );
 }
 
-function hasOneWorkingWeight(entry: WorkoutEntry, unit: WeightUnit): boolean {
+export function hasOneWorkingWeight(entry: WorkoutEntry, unit: WeightUnit): boolean {
   const weights = getPlannedWorkingSets(entry).map((set) => convertFromKg(set.weight, unit));
   return new Set(weights).size === 1;
 }
@@ -56,6 +56,9 @@ export function findWeightChange(
 
   /** Returns the logged set whose weight should replace that of `set`, if it differs. */
   function findSource(set: PlannedSet): LoggedSet | undefined {
+    // A set that was added or edited since Start keeps its weight.
+    if (!planned.sets.some(({ id, weight }) => id === set.id && weight === set.weight))
+      return undefined;
     const ownSet = performed.sets.find(({ id, completed }) => id === set.id && completed);
     const source = topSet && !set.isDrop ? topSet : ownSet;
     return source && !isSameWeight(source.weight, set.weight, unit) ? source : undefined;
@@ -67,11 +70,13 @@ export function findWeightChange(
 
   const sources = planned.sets.flatMap((set) => findSource(set) ?? []);
   if (sources.length === 0) return null;
+  const workingSources = sources.filter((set) => set.kind === 'working');
   return {
     id: `weight/${planned.id}`,
     title: planned.exercise.name,
     detail: `${describeWeights(planned, unit)} → ${describeWeights(updateWeights(planned), unit)}`,
-    isSelectedByDefault: sources.every((set) => isImprovement(set, planned, unit)),
+    isSelectedByDefault:
+      workingSources.length > 0 && workingSources.every((set) => isImprovement(set, planned, unit)),
     apply: (workout) => updatePlannedEntry(workout, planned, updateWeights),
   };
 }

@@ -1,7 +1,7 @@
 import type { WeightUnit } from '../body';
 import { convertFromKg } from '../weights/units';
 
-export function formatInteger(value: number): string {
+function formatInteger(value: number): string {
   return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 

@@ -29,7 +29,7 @@ export function formatLoad(
 }
 
 /** Returns "8", "6–12" or "45 s". */
-export function formatQuantity(sets: readonly SetValues[]): string {
+function formatQuantity(sets: readonly SetValues[]): string {
   const suffix = sets[0]?.holdSeconds === undefined ? '' : ' s';
   return formatRange(sets.map(getQuantity)) + suffix;
 }

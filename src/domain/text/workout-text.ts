@@ -34,6 +34,7 @@ export function describeSession(session: Session, unit: WeightUnit): string {
 
 /** Returns "2 of 3 sets done". */
 export function describeEntryProgress(entry: SessionEntry): string {
+  if (getWorkingSets(entry).length === 0) return 'Warmup only';
   const setCount = formatCount(getWorkingSets(entry).length, 'set');
   return `${getCompletedWorkingSets(entry).length} of ${setCount} done`;
 }

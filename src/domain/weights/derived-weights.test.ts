@@ -35,3 +35,11 @@ it.each([
 it('adds assistance for the drop set of an assisted exercise', () => {
   expect(getDropKg(buildExercise('A', { usesAssistance: true }), 25, KG_GYM)).toBe(30);
 });
+
+it('keeps a drop set at or above the bar', () => {
+  expect(getDropKg(barbell, 22.5, KG_GYM)).toBe(20);
+});
+
+it('does not round a very light warmup down to nothing', () => {
+  expect(getWarmupKg(buildExercise('A'), 2, KG_GYM)).toBe(1);
+});

@@ -26,17 +26,24 @@ export function canHaveWarmup(exercise: ExerciseSnapshot, workingKg: number): bo
   return workingKg > 0 && !exercise.isTimed && !exercise.usesAssistance;
 }
 
+function limitToBar(weightKg: number, exercise: ExerciseSnapshot, gym: GymSetup): number {
+  return exercise.usesBar ? Math.max(weightKg, gym.barKg) : weightKg;
+}
+
 export function getWarmupKg(exercise: ExerciseSnapshot, workingKg: number, gym: GymSetup): number {
-  return Math.max(scaleWeightKg(workingKg, WARMUP_FACTOR, gym), exercise.usesBar ? gym.barKg : 0);
+  // Half of a very light weight rounds to 0.
+  const warmupKg = scaleWeightKg(workingKg, WARMUP_FACTOR, gym) || workingKg * WARMUP_FACTOR;
+  return limitToBar(warmupKg, exercise, gym);
 }
 
 /** Returns the prefilled weight of a drop set that follows a set at `previousKg`. */
 export function getDropKg(exercise: ExerciseSnapshot, previousKg: number, gym: GymSetup): number {
-  if (exercise.usesAssistance) {
-    return Math.min(scaleWeightKg(previousKg, 1 + DROP_FRACTION, gym), MAX_WEIGHT_KG);
-  }
-  const dropKg = scaleWeightKg(previousKg, 1 - DROP_FRACTION, gym);
+  if (exercise.usesAssistance) return scaleWeightKg(previousKg, 1 + DROP_FRACTION, gym);
+  const roundedKg = scaleWeightKg(previousKg, 1 - DROP_FRACTION, gym);
   // A light weight can round back up to `previousKg`.
-  const isLighter = subtractWeights(dropKg, previousKg, gym.unit) < 0;
-  return isLighter ? dropKg : addToWeightKg(dropKg, -getPlateIncrement(gym), gym.unit);
+  const isLighter = subtractWeights(roundedKg, previousKg, gym.unit) < 0;
+  const dropKg = isLighter
+    ? roundedKg
+    : addToWeightKg(roundedKg, -getPlateIncrement(gym), gym.unit);
+  return limitToBar(dropKg, exercise, gym);
 }

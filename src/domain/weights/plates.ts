@@ -1,4 +1,5 @@
 import type { BodyStats } from '../body';
+import { MAX_WEIGHT_KG } from '../entry';
 import { convertFromKg, convertToKg } from './units';
 
 export type GymSetup = Pick<BodyStats, 'unit' | 'barKg' | 'plateSet'>;
@@ -53,5 +54,5 @@ export function getPlateIncrement(gym: GymSetup): number {
 export function scaleWeightKg(weightKg: number, factor: number, gym: GymSetup): number {
   const increment = Math.round(getPlateIncrement(gym) * 100);
   const incrementCount = Math.round((convertToHundredths(weightKg, gym) * factor) / increment);
-  return convertToKg((incrementCount * increment) / 100, gym.unit);
+  return Math.min(convertToKg((incrementCount * increment) / 100, gym.unit), MAX_WEIGHT_KG);
 }

@@ -23,3 +23,12 @@ export function subtractWeights(leftKg: number, rightKg: number, unit: WeightUni
 export function isSameWeight(leftKg: number, rightKg: number, unit: WeightUnit): boolean {
   return subtractWeights(leftKg, rightKg, unit) === 0;
 }
+
+/** Returns `storedKg` if `enteredKg` is only its rounded display, so that confirming it changes nothing. */
+export function keepStoredWeight(
+  enteredKg: number,
+  storedKg: number | null,
+  unit: WeightUnit,
+): number {
+  return storedKg !== null && isSameWeight(enteredKg, storedKg, unit) ? storedKg : enteredKg;
+}

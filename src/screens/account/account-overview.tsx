@@ -19,6 +19,7 @@ import type { Account } from '@/store/device-state';
 import { useStores } from '@/store/stores-context';
 import { usePremium } from '@/store/use-premium';
 import { deleteAccount, signOut } from '@/sync/account';
+import { requeueRejectedRecords } from '@/sync/rejected-records';
 import { requestSync, useSyncStatus } from '@/sync/use-sync';
 
 import { DataRequestRow } from './data-request-row';
@@ -83,7 +84,10 @@ export function AccountOverview({ account }: { account: Account }): ReactElement
                   label="Sync now"
                   isSmall
                   disabled={syncStatus === 'syncing'}
-                  onPress={() => requestSync(queryClient)}
+                  onPress={() => {
+                    requeueRejectedRecords(stores);
+                    void requestSync(queryClient);
+                  }}
                 />
               )
             }

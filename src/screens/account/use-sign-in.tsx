@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { type ApiClient, createApiClient } from '@/api/client';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { useUnitParam } from '@/components/use-unit-param';
-import { completeOnboarding } from '@/store/plan-actions';
 import { useIsOnboarded } from '@/store/selectors';
+import { completeOnboarding } from '@/store/split-actions';
 import { useStores } from '@/store/stores-context';
 import { type AuthResult, completeSignIn, isOtherAccount, revokeToken } from '@/sync/account';
 

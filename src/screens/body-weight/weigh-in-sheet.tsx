@@ -15,7 +15,7 @@ import type { BodyWeight } from '@/domain/body';
 import { createWeighInSchema, getBodyWeightRange } from '@/domain/body-weight';
 import { formatRelativeDate } from '@/domain/dates';
 import { formatWeight } from '@/domain/text/quantities';
-import { convertFromKg, isSameWeight } from '@/domain/weights/units';
+import { convertFromKg, keepStoredWeight } from '@/domain/weights/units';
 import { useBodyStats, useBodyWeights } from '@/store/selectors';
 import { useStores } from '@/store/stores-context';
 import { useToday } from '@/store/use-clock';
@@ -51,9 +51,7 @@ export function WeighInSheet({ entry, onClose }: WeighInSheetProps): ReactElemen
   const title = entry ? 'Edit weigh-in' : 'Log weight';
 
   function saveWeighIn(weighIn: BodyWeight): void {
-    // An unchanged weight keeps its stored value, which the keypad shows rounded.
-    const { weightKg } =
-      entry && isSameWeight(entry.weightKg, weighIn.weightKg, unit) ? entry : weighIn;
+    const weightKg = keepStoredWeight(weighIn.weightKg, entry?.weightKg ?? null, unit);
     bodyWeights.save(weighIn.date, { date: weighIn.date, weightKg });
     if (entry && entry.date !== weighIn.date) bodyWeights.remove(entry.date);
     onClose();

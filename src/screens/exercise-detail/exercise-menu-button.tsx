@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { IconButton } from '@/components/base/icon-button';
 import { ExerciseForm } from '@/components/exercises/exercise-form';
-import { navigateBack } from '@/components/layout/header';
+import { navigateBack } from '@/components/layout/navigation';
 import { MenuSheet } from '@/components/sheets/menu-sheet';
 import type { Exercise } from '@/domain/exercise';
 import { usesExercise } from '@/domain/planning/workout-editing';

@@ -8,7 +8,7 @@ import { Header } from '@/components/layout/header';
 import { Footer, Screen, ScrollContent } from '@/components/layout/screen';
 import { useUnitParam } from '@/components/use-unit-param';
 import { SplitList } from '@/components/workouts/split-list';
-import { completeOnboarding } from '@/store/plan-actions';
+import { completeOnboarding } from '@/store/split-actions';
 import { useStores } from '@/store/stores-context';
 
 export function SplitScreen(): ReactElement {

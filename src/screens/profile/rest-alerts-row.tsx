@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/base/text';
@@ -10,31 +10,31 @@ import { ListRow } from '@/components/layout/list-row';
 import { ScrollContent } from '@/components/layout/screen';
 import { SwitchRow } from '@/components/layout/switch-row';
 import { Sheet, SheetHeader } from '@/components/sheets/sheet';
+import { NEEDS_EXACT_ALARM_ACCESS, openExactAlarmSettings } from '@/services/exact-alarms';
 import { useStores } from '@/store/stores-context';
 
-/** From Android 12 (API 31), an alert can be late unless the app may set exact alarms. */
-const NEEDS_EXACT_ALARMS = Platform.OS === 'android' && Platform.Version >= 31;
+const STATUS_TEXT = { granted: 'On', denied: 'Blocked', undetermined: 'Not set up' };
 
 export function RestAlertsRow(): ReactElement {
   const { services, settings } = useStores();
   const restAlertsOn = useStore(settings, (state) => state.restAlertsOn);
   const [isOpen, setIsOpen] = useState(false);
   // Refetches when the tab regains focus, and when the app returns from the system settings.
-  const { data: permission } = useQuery({
+  const { data: permission, refetch } = useQuery({
     queryKey: ['notificationPermission'],
     queryFn: () => services.notifier.getPermission(),
     networkMode: 'always',
     subscribed: useIsFocused(),
   });
   const isBlocked = restAlertsOn && permission === 'denied';
-  const switchText = restAlertsOn ? 'On' : 'Off';
+  const statusText = restAlertsOn ? permission && STATUS_TEXT[permission] : 'Off';
 
   return (
     <>
       <ListRow
         icon="notifications-outline"
         title="Rest alerts"
-        trailing={<Text color="textMuted">{isBlocked ? 'Blocked' : switchText}</Text>}
+        trailing={<Text color="textMuted">{statusText}</Text>}
         hasChevron
         onPress={() => setIsOpen(true)}
       />
@@ -48,6 +48,15 @@ export function RestAlertsRow(): ReactElement {
                 value={restAlertsOn}
                 onChange={(value) => settings.update({ restAlertsOn: value })}
               />
+              {restAlertsOn && permission === 'undetermined' && (
+                <ListRow
+                  icon="notifications-outline"
+                  iconColor="accent"
+                  title="Allow notifications"
+                  hasChevron
+                  onPress={() => services.notifier.requestPermission().then(() => refetch())}
+                />
+              )}
               {isBlocked && (
                 <ListRow
                   icon="alert-circle-outline"
@@ -58,15 +67,13 @@ export function RestAlertsRow(): ReactElement {
                   onPress={() => Linking.openSettings()}
                 />
               )}
-              {restAlertsOn && NEEDS_EXACT_ALARMS && (
+              {restAlertsOn && NEEDS_EXACT_ALARM_ACCESS && (
                 <ListRow
                   icon="alarm-outline"
                   title="Alerts arriving late?"
                   subtitle="Allow alarms and reminders for Ironweek"
                   hasChevron
-                  onPress={() =>
-                    Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
-                  }
+                  onPress={openExactAlarmSettings}
                 />
               )}
             </ListCard>

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { ReplaceExercisePicker } from '@/components/exercises/exercise-picker';
 import { PlateSheet } from '@/components/plates/plate-sheet';
 import { MenuSheet } from '@/components/sheets/menu-sheet';
-import { swapExercise } from '@/domain/logging/exercise-swap';
+import { preferPlannedValues, swapExercise } from '@/domain/logging/exercise-swap';
 import { editSessionSet } from '@/domain/logging/set-editing';
 import type { CurrentSession } from '@/domain/session';
 import { getLoggedSetLabel } from '@/domain/text/set-labels';
 import { createId } from '@/services/create-id';
 import { useBodyStats } from '@/store/selectors';
+import { useStores } from '@/store/stores-context';
 
 import { ExerciseMenu } from './exercise-menu';
 import { FormSheet } from './form-sheet';
@@ -31,6 +33,7 @@ export function EntrySheets({
   onClose,
 }: EntrySheetsProps): ReactElement | undefined {
   const gym = useBodyStats();
+  const plan = useStore(useStores().currentSession, (state) => state.plan);
   const { updateSession } = useSessionActions();
   const getSetMenuItems = useSetMenuItems(onOpenSheet);
   const entry = session.entries.find(({ id }) => id === sheet.entryId);
@@ -49,7 +52,8 @@ export function EntrySheets({
         <ReplaceExercisePicker
           title="Swap for today"
           exerciseId={entry.exerciseId}
-          onReplace={(replacement) => {
+          onReplace={(pickedReplacement) => {
+            const replacement = preferPlannedValues(pickedReplacement, entry, plan);
             updateSession((current) => swapExercise(current, entry.id, replacement, gym, createId));
             onClose();
           }}

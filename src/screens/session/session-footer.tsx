@@ -41,6 +41,7 @@ export function SessionFooter({
   function handlePrimaryPress(): void {
     if (performance.now() - lastPressMsRef.current < DOUBLE_PRESS_MS) return;
     lastPressMsRef.current = performance.now();
+    if (onReturn) return onReturn();
     if (!focusedStep) return onFinish();
     completeSet(focusedStep.set.id);
     onDone();
@@ -61,7 +62,7 @@ export function SessionFooter({
         />
         <Fill>
           {onReturn ? (
-            <Button label="Back to current set" onPress={onReturn} />
+            <Button label="Back to current set" onPress={handlePrimaryPress} />
           ) : (
             <Button
               label={focusedStep ? 'Done' : 'Finish workout'}

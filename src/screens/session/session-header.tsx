@@ -4,7 +4,8 @@ import { IconButton } from '@/components/base/icon-button';
 import { PillButton } from '@/components/base/pill-button';
 import { Caption } from '@/components/base/text';
 import { Touchable } from '@/components/base/touchable';
-import { Header, navigateBack } from '@/components/layout/header';
+import { Header } from '@/components/layout/header';
+import { navigateBack } from '@/components/layout/navigation';
 import type { Session } from '@/domain/session';
 import { joinClauses } from '@/domain/text/quantities';
 

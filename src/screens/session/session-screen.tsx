@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { SetKeypad } from '@/components/keypad/set-keypad';
 import { useSetEditor } from '@/components/keypad/use-set-editor';
-import { DismissToToday } from '@/components/layout/dismiss-to-today';
+import { DismissToToday } from '@/components/layout/navigation';
 import { Fill } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';
 import { useIsShortScreen } from '@/components/layout/screen-metrics';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AddExercisesPicker } from '@/components/exercises/exercise-picker';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { addSessionEntries } from '@/domain/logging/queue-editing';
-import { getPendingSteps, getSteps } from '@/domain/logging/steps';
+import { getPendingSteps, countCompletedSteps } from '@/domain/logging/steps';
 import type { CurrentSession } from '@/domain/session';
 import { formatCount } from '@/domain/text/quantities';
 import { useStores } from '@/store/stores-context';
@@ -26,7 +26,7 @@ export function SessionSheets({ sheet, onOpenEntry, ...props }: SessionSheetsPro
   const { session, onOpenSheet, onClose } = props;
   const { currentSession } = useStores();
   const { updateSession } = useSessionActions();
-  const completedCount = getSteps(session).filter(({ set }) => set.completed).length;
+  const completedCount = countCompletedSteps(session);
 
   switch (sheet.name) {
     case 'queue':

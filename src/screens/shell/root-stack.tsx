@@ -38,7 +38,8 @@ export function RootStack(): ReactElement {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <ScreenLayer>
-        <Stack screenOptions={{ headerShown: false }}>
+        {/* A full-screen back swipe would interrupt reading a chart by touch. */}
+        <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
           <Stack.Protected guard={isOnboarded}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="session" options={FROM_BOTTOM} />

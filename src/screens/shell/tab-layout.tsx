@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/base/icon';
 import { Text } from '@/components/base/text';
@@ -9,7 +9,8 @@ import { colors, spacing } from '@/constants/theme';
 
 import { SessionBar } from './session-bar';
 
-const PRELOAD_DELAY_MS = 100;
+/** VoiceOver announces no role for `tab`. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   { name: 'index', label: 'Today', icon: 'flash' },
@@ -20,12 +21,6 @@ const TABS = [
 ] as const;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  // History is the slowest tab to mount, so it renders in advance, just after the first frame.
-  useEffect(() => {
-    const timeout = setTimeout(() => navigation.preload('history'), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [navigation]);
-
   return (
     <>
       <SessionBar />
@@ -39,7 +34,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               style={styles.tab}
               onPress={() => navigation.navigate(name)}

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/layout/list-row';
 import { Row } from '@/components/layout/row';
 import { colors, spacing } from '@/constants/theme';
 import { formatWeekday } from '@/domain/dates';
+import type { Session } from '@/domain/session';
 import { joinClauses } from '@/domain/text/quantities';
 import { describeWorkout } from '@/domain/text/workout-text';
 import type { Workout } from '@/domain/workout';
@@ -19,7 +20,8 @@ interface DayRowProps {
   weekday: number | null;
   workout: Workout | null;
   isToday?: boolean;
-  isDone?: boolean;
+  /** The sessions finished on this day of the current week. */
+  sessions?: Session[];
   onOpenMenu: () => void;
 }
 
@@ -27,11 +29,16 @@ export function DayRow({
   weekday,
   workout,
   isToday,
-  isDone,
+  sessions = [],
   onOpenMenu,
 }: DayRowProps): ReactElement {
   const multiplier = useDurationMultiplier();
-  const description = workout ? describeWorkout(workout, multiplier) : undefined;
+  const isDone = sessions.some(
+    ({ workoutId, workoutName }) => workoutId === workout?.id || workoutName === workout?.name,
+  );
+  const plannedDescription = workout ? describeWorkout(workout, multiplier) : undefined;
+  const description =
+    sessions[0] && !isDone ? `You did ${sessions[0].workoutName} instead` : plannedDescription;
   const hasDay = weekday !== null;
   return (
     <Row gap={0} style={[styles.row, isToday && styles.today]}>

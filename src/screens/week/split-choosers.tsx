@@ -14,7 +14,8 @@ import { SplitList } from '@/components/workouts/split-list';
 import { spacing } from '@/constants/theme';
 import { getBodyStats } from '@/store/collections';
 import type { Stores } from '@/store/create-stores';
-import { applySplit, changePlanWithUndo } from '@/store/plan-actions';
+import { changePlanWithUndo } from '@/store/plan-actions';
+import { applySplit } from '@/store/split-actions';
 import { useStores } from '@/store/stores-context';
 
 function switchSplit(stores: Stores, split: Split): void {

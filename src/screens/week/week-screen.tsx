@@ -11,8 +11,7 @@ import { SectionLabel } from '@/components/layout/section-label';
 import { MenuSheet } from '@/components/sheets/menu-sheet';
 import { useStartWorkout } from '@/components/workouts/use-start-workout';
 import { getWeekday } from '@/domain/dates';
-import { sumBy } from '@/domain/lists';
-import { estimateWorkoutMinutes } from '@/domain/pacing/duration';
+import { estimateWeekMinutes } from '@/domain/pacing/duration';
 import { getUnscheduledWorkouts, getWeekProgress } from '@/domain/planning/week';
 import { formatHoursAndMinutes } from '@/domain/text/quantities';
 import type { Workout } from '@/domain/workout';
@@ -32,13 +31,15 @@ export function WeekScreen(): ReactElement {
   const today = useToday();
   const multiplier = useDurationMultiplier();
   const unscheduledWorkouts = getUnscheduledWorkouts(week, useWorkouts());
-  const { doneWeekdays, totalCount } = getWeekProgress(week, useHistory(), today);
+  const { doneWeekdays, sessionsByWeekday, totalCount } = getWeekProgress(
+    week,
+    useHistory(),
+    today,
+  );
   const { startWorkout, startPrompt } = useStartWorkout();
   const [sheet, setSheet] = useState<WeekSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
-  const plannedMinutes = sumBy(week, (workout) =>
-    workout ? estimateWorkoutMinutes(workout, multiplier) : 0,
-  );
+  const plannedMinutes = estimateWeekMinutes(week, multiplier);
 
   return (
     <Screen isTab>
@@ -73,7 +74,7 @@ export function WeekScreen(): ReactElement {
               weekday={weekday}
               workout={workout}
               isToday={weekday === getWeekday(today)}
-              isDone={doneWeekdays.includes(weekday)}
+              sessions={sessionsByWeekday[weekday]}
               onOpenMenu={() => workout && setSheet({ name: 'workoutMenu', workout, weekday })}
             />
           ))}

@@ -6,7 +6,7 @@ import { duplicateWorkout } from '@/domain/planning/workout-editing';
 import { formatWorkoutDays } from '@/domain/text/workout-text';
 import type { Workout } from '@/domain/workout';
 import { createId } from '@/services/create-id';
-import { assignDay, changePlanWithUndo, swapDays } from '@/store/plan-actions';
+import { assignDay, changePlanWithUndo, deleteWorkout, swapDays } from '@/store/plan-actions';
 import { useWeek } from '@/store/selectors';
 import { useStores } from '@/store/stores-context';
 
@@ -99,7 +99,7 @@ export function WorkoutMenu({
           isDestructive: true,
           onPress: () =>
             changePlanWithUndo(stores, `${workout.name} deleted`, () =>
-              stores.workouts.remove(workout.id),
+              deleteWorkout(stores, workout.id),
             ),
         },
       ]}

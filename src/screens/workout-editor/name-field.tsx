@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type Control, Controller } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { ErrorText } from '@/components/base/error-text';
 import { Icon } from '@/components/base/icon';
@@ -26,7 +26,8 @@ export function NameField({ control }: { control: Control<WorkoutFormValues> }):
             aria-label="Workout name"
             placeholder="Workout name"
             value={field.value}
-            selectTextOnFocus
+            // Android would select everything again when the font size steps down.
+            selectTextOnFocus={Platform.OS !== 'android'}
             returnKeyType="done"
             style={[styles.input, { fontSize: getNameFontSize(field.value) }]}
             onChangeText={field.onChange}

@@ -4,7 +4,8 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@/components/base/button';
 import { PillButton } from '@/components/base/pill-button';
-import { CloseButton, Header, navigateBack } from '@/components/layout/header';
+import { CloseButton, Header } from '@/components/layout/header';
+import { navigateBack } from '@/components/layout/navigation';
 import { Footer, Screen, SCROLL_CONTENT_PROPS } from '@/components/layout/screen';
 import { WorkoutChooser } from '@/components/workouts/workout-chooser';
 import type { Workout } from '@/domain/workout';

@@ -1,5 +1,11 @@
 import { router, useFocusEffect } from 'expo-router';
 
+/** A screen that was opened by a link has nothing to go back to, and goes to Today. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
 function dismissToToday(): void {
   router.dismissTo('/');
 }
