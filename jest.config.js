@@ -22,6 +22,13 @@ function createProject(platform) {
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^@(test|dev)/(.*)$': '<rootDir>/$1/$2',
     },
+    // Compiles as Metro does, so that the tests run the React Compiler's output too.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      ],
+    },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${esmPackages.join('|')})`,

@@ -39,14 +39,14 @@ function shouldRetry(failureCount: number, error: Error): boolean {
   return failureCount < MAX_RETRY_COUNT && !isRefusal(error);
 }
 
-/** The query's data is the time of the last successful sync. */
-function useSyncQuery(): UseQueryResult<number> {
+function useSyncQuery(): UseQueryResult<SyncStatus> {
   const stores = useStores();
   const uid = useAccount()?.uid;
   const { isPremium } = usePremium();
   return useQuery({
     queryKey: [SYNC_QUERY_KEY, uid],
-    queryFn: () => runSync(stores).then(Date.now),
+    queryFn: () =>
+      runSync(stores).then(() => (hasRejectedRecords(stores) ? 'incomplete' : 'synced')),
     enabled: uid !== undefined && isPremium,
     retry: shouldRetry,
     refetchOnMount: false,
@@ -64,13 +64,11 @@ export async function requestSync(queryClient: QueryClient): Promise<void> {
 }
 
 export function useSyncStatus(): SyncStatus {
-  const stores = useStores();
-  const { isEnabled, isPaused, isFetching, isPending, failureReason } = useSyncQuery();
+  const { isEnabled, isPaused, isFetching, data, failureReason } = useSyncQuery();
   if (!isEnabled) return 'off';
   if (isRefusal(failureReason)) return 'refused';
   if (isPaused || failureReason) return 'offline';
-  if (isFetching || isPending) return 'syncing';
-  return hasRejectedRecords(stores) ? 'incomplete' : 'synced';
+  return isFetching || !data ? 'syncing' : data;
 }
 
 /** Syncs at launch, on foreground, on reconnect, after a change and on a live update. */

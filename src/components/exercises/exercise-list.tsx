@@ -100,8 +100,7 @@ export function ExerciseList({
       </View>
       <ExerciseFilters filter={filter} onChange={setFilter} />
       <VirtualList
-        // Other results are another list, which starts at its top.
-        key={JSON.stringify([query, filter])}
+        resetKey={JSON.stringify([query, filter])}
         data={exercises}
         keyExtractor={(exercise) => exercise.id}
         keyboardDismissMode="on-drag"

@@ -1,26 +1,46 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Fragment, type ReactElement, useDeferredValue } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
 /** By default FlashList would scroll past a row that is added at the top. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
-/** Fills the screen in one layout pass instead of several. */
-const FIRST_PASS = { initialDrawBatchSize: 10 };
+const ROWS_PER_SCREEN = 10;
+
+interface VirtualListProps<Item> extends FlashListProps<Item> {
+  data: readonly Item[];
+  renderItem: (info: { item: Item; index: number }) => ReactElement;
+  ListHeaderComponent?: ReactElement | null;
+  /** A new value starts the list again from its top. */
+  resetKey?: string;
+}
 
 /** A FlashList with the screen's margins. */
-export function VirtualList<Item>(props: FlashListProps<Item>): ReactElement | null {
-  const isFocused = useIsFocused();
+export function VirtualList<Item>({ resetKey, ...props }: VirtualListProps<Item>): ReactElement {
+  // FlashList measures for several passes before it shows a row, so the first frame has plain rows.
+  const isFirstFrame = useDeferredValue(false, true);
   // On web, FlashList measures the rows of a covered screen as empty, and then renders them all.
-  if (Platform.OS === 'web' && !isFocused) return null;
+  const isCoveredOnWeb = !useIsFocused() && Platform.OS === 'web';
+
+  if (isFirstFrame || isCoveredOnWeb) {
+    return (
+      <View style={[styles.content, styles.plainRows]}>
+        {props.ListHeaderComponent}
+        {props.data.slice(0, ROWS_PER_SCREEN).map((item, index) => (
+          <Fragment key={index}>{props.renderItem({ item, index })}</Fragment>
+        ))}
+      </View>
+    );
+  }
   return (
     <FlashList
+      key={resetKey}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      overrideProps={FIRST_PASS}
+      overrideProps={{ initialDrawBatchSize: ROWS_PER_SCREEN }}
       contentContainerStyle={styles.content}
       {...props}
     />
@@ -29,4 +49,5 @@ export function VirtualList<Item>(props: FlashListProps<Item>): ReactElement | n
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  plainRows: { flex: 1, overflow: 'hidden' },
 });
