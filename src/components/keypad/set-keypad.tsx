@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
 import type { SetValues } from '@/domain/entry';
@@ -16,7 +16,7 @@ import { Entrance } from '../base/entrance';
 import { ErrorText } from '../base/error-text';
 import { LargeValue } from '../base/large-value';
 import { Caption } from '../base/text';
-import { Fill, Row } from '../layout/row';
+import { Row } from '../layout/row';
 import { useScreenInsets } from '../layout/screen-metrics';
 import { LoadedBar } from '../plates/barbell-diagram';
 import { useBackButton } from '../sheets/use-back-button';
@@ -45,17 +45,17 @@ export function SetKeypad({ editor, edit, entry, caption }: SetKeypadProps): Rea
   const loadHint = isWeight && formatLoadHint(set.weight, entry.exercise, gym)?.toLowerCase();
   return (
     <Entrance style={[styles.panel, { paddingBottom: bottom, marginBottom: -bottom }]}>
-      <Row>
-        <Fill>
+      <View>
+        <Row isSpread>
           <LargeValue value={edit.input.text || '–'} unitLabel={range.unitLabel} />
-          {edit.error ? (
-            <ErrorText message={edit.error} />
-          ) : (
-            <Caption>{joinClauses(caption, loadHint)}</Caption>
-          )}
-        </Fill>
-        {isWeight && entry.exercise.usesBar && <LoadedBar weightKg={set.weight} />}
-      </Row>
+          {isWeight && entry.exercise.usesBar && <LoadedBar weightKg={set.weight} width={80} />}
+        </Row>
+        {edit.error ? (
+          <ErrorText message={edit.error} />
+        ) : (
+          <Caption>{joinClauses(caption, loadHint)}</Caption>
+        )}
+      </View>
       <Keypad
         input={edit.input}
         range={range}
@@ -73,6 +73,7 @@ export function SetKeypad({ editor, edit, entry, caption }: SetKeypadProps): Rea
 const styles = StyleSheet.create({
   panel: {
     gap: spacing.md,
+    marginTop: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     borderTopLeftRadius: radii.sheet,

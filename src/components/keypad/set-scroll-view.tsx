@@ -4,6 +4,13 @@ import { ScrollView, type ScrollViewProps } from 'react-native';
 export const SET_HEADER_HEIGHT = 28;
 export const SET_ROW_HEIGHT = 52;
 
+/** Shows `rowIndex`, and the following row if there is room, without cutting the top row. */
+function getScrollOffset(rowIndex: number, viewportHeight: number): number {
+  if (SET_HEADER_HEIGHT + (rowIndex + 1) * SET_ROW_HEIGHT <= viewportHeight) return 0;
+  const rowsAboveCount = Math.max(Math.floor(viewportHeight / SET_ROW_HEIGHT) - 2, 0);
+  return SET_HEADER_HEIGHT + (rowIndex - rowsAboveCount) * SET_ROW_HEIGHT;
+}
+
 interface SetScrollViewProps extends ScrollViewProps {
   /** The row to keep in view, or -1 for none. */
   rowIndex: number;
@@ -16,10 +23,8 @@ export function SetScrollView({ rowIndex, ...props }: SetScrollViewProps): React
 
   useEffect(() => {
     if (rowIndex === -1 || viewportHeight === 0) return;
-    const rowTop = SET_HEADER_HEIGHT + rowIndex * SET_ROW_HEIGHT;
-    // Also shows the following row if there is room for it.
-    const offset = Math.min(rowTop + 2 * SET_ROW_HEIGHT - viewportHeight, rowTop);
-    scrollRef.current?.scrollTo({ y: Math.max(offset, 0) });
+
+    scrollRef.current?.scrollTo({ y: getScrollOffset(rowIndex, viewportHeight) });
   }, [rowIndex, viewportHeight]);
 
   return (

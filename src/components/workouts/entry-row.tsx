@@ -30,7 +30,7 @@ export function EntryRow({ entry, isInSuperset, minutes, ...props }: EntryRowPro
         formatLoad(workingSets, entry.exercise, unit),
         dropCount > 0 && formatCount(dropCount, 'drop'),
         isInSuperset && 'superset',
-        minutes !== undefined && `${minutes} min`,
+        minutes !== undefined && `${minutes}\u00A0min`,
       )}
       trailing={<ValueBadge text={formatSetScheme(workingSets)} />}
       {...props}

@@ -51,11 +51,12 @@ function getLocaleUnit(): WeightUnit {
 
 export function WelcomeScreen(): ReactElement {
   const [unit, setUnit] = useState(getLocaleUnit);
+  const isShortScreen = useIsShortScreen();
   return (
     <Screen>
       <ScrollContent>
         <TimetableIllustration />
-        <Text variant="title" style={styles.tagline}>
+        <Text variant="title" style={isShortScreen ? styles.compactTagline : styles.tagline}>
           {'Plan your week once.\nThen just press Start.'}
         </Text>
         <SectionLabel text="I lift in" />
@@ -79,5 +80,6 @@ export function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   roomyPanel: { marginTop: spacing.xl, paddingHorizontal: 20, paddingTop: 20 },
   timetableRow: { paddingVertical: 7, borderTopWidth: 1, borderTopColor: colors.surface },
+  compactTagline: { fontSize: 28, lineHeight: 34 },
   tagline: { marginTop: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { Text } from '@/components/base/text';
 import { DisplayPanel } from '@/components/layout/display-panel';
 import { ListRow } from '@/components/layout/list-row';
 import { Row } from '@/components/layout/row';
+import { useIsShortScreen } from '@/components/layout/screen-metrics';
 import { BarbellDiagram } from '@/components/plates/barbell-diagram';
 import { spacing } from '@/constants/theme';
 
@@ -24,6 +25,8 @@ const BENEFITS = [
 ] as const;
 
 export function PremiumBenefits(): ReactElement {
+  // A short screen needs the room for all three plans.
+  const isCompact = useIsShortScreen();
   return (
     <>
       <DisplayPanel>
@@ -41,7 +44,13 @@ export function PremiumBenefits(): ReactElement {
       </DisplayPanel>
       <View>
         {BENEFITS.map((benefit) => (
-          <ListRow key={benefit.title} iconColor="accent" style={styles.benefit} {...benefit} />
+          <ListRow
+            key={benefit.title}
+            iconColor="accent"
+            style={[styles.benefit, isCompact && styles.compactBenefit]}
+            {...benefit}
+            {...(isCompact && { subtitle: undefined })}
+          />
         ))}
       </View>
     </>
@@ -49,5 +58,6 @@ export function PremiumBenefits(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  compactBenefit: { minHeight: 0, paddingVertical: spacing.xs },
   benefit: { minHeight: 44, gap: spacing.lg, paddingHorizontal: 6, paddingVertical: 5 },
 });

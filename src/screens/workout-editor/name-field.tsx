@@ -9,10 +9,9 @@ import { sizes, spacing, typography } from '@/constants/theme';
 
 import type { WorkoutFormValues } from './use-workout-form';
 
-function getNameFontSize(name: string): number {
-  if (name.length > 26) return typography.bodyStrong.fontSize;
-  return typography[name.length > 17 ? 'heading' : 'title'].fontSize;
-}
+/** A longer name steps down in size, and then wraps. */
+const MAX_TITLE_LENGTH = 17;
+const MAX_SINGLE_LINE_LENGTH = 24;
 
 export function NameField({ control }: { control: Control<WorkoutFormValues> }): ReactElement {
   return (
@@ -29,8 +28,11 @@ export function NameField({ control }: { control: Control<WorkoutFormValues> }):
             // Android would select everything again when the font size steps down.
             selectTextOnFocus={Platform.OS !== 'android'}
             returnKeyType="done"
-            style={[styles.input, { fontSize: getNameFontSize(field.value) }]}
-            onChangeText={field.onChange}
+            multiline
+            numberOfLines={field.value.length > MAX_SINGLE_LINE_LENGTH ? 2 : 1}
+            submitBehavior="blurAndSubmit"
+            style={[styles.input, field.value.length > MAX_TITLE_LENGTH && styles.longName]}
+            onChangeText={(text) => field.onChange(text.replaceAll('\n', ' '))}
           />
           <View style={styles.pencil}>
             <Icon name="pencil" />
@@ -48,6 +50,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingRight: spacing.xl,
     fontFamily: typography.title.fontFamily,
+    fontSize: typography.title.fontSize,
   },
+  longName: { paddingTop: spacing.sm, fontSize: typography.heading.fontSize },
   pencil: { position: 'absolute', top: spacing.md, right: 0, pointerEvents: 'none' },
 });

@@ -19,7 +19,7 @@ import { useClock } from '@/store/use-clock';
 import type { OpenSheet } from '../session-sheet';
 import { useEntryMenuItems } from '../use-entry-menu-items';
 
-/** These settle a taken machine, so the lifter goes straight back to the set. */
+/** The actions that close the queue, so that reordering takes two taps in total. */
 const CLOSING_ACTIONS: EntryAction[] = ['doNow', 'doLast', 'unlink'];
 
 interface QueueActionsProps {
