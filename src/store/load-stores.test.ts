@@ -1,6 +1,8 @@
 import { buildFinishedSession, buildWorkout } from '@test/builders';
 import { createPhone, launchPhone, relaunchPhone } from '@test/phone';
+import storageFormat1 from '@test/storage-format-1.json';
 
+import { mapCollections } from './collections';
 import { loadStores } from './load-stores';
 
 async function launchWithCorruptRecord(json = '{"id":') {
@@ -82,4 +84,18 @@ it('loads the other records when reading one of them fails', async () => {
   await loadStores(phone);
 
   expect(phone.workouts.getState().items).toEqual([buildWorkout()]);
+});
+
+it('opens everything that was stored in format 1', async () => {
+  const entries = Object.entries(storageFormat1).map(
+    ([key, value]) => [key, JSON.stringify(value)] as const,
+  );
+
+  const phone = await launchPhone({ values: new Map(entries) });
+
+  expect(phone.storage.status.getState().unreadableKeys).toEqual([]);
+  expect(mapCollections(phone, (collection) => collection.getState().items.length)).toEqual([
+    1, 1, 1, 1, 1, 1,
+  ]);
+  expect(phone.currentSession.getState().session?.rest?.durationSeconds).toBe(90);
 });

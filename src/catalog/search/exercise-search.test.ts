@@ -3,6 +3,7 @@ import MiniSearch from 'minisearch';
 
 import { getBundledExercises } from '@/catalog/bundled-exercises';
 import type { Exercise } from '@/domain/exercise';
+import { buildExercise } from '@test/builders';
 
 import { createExerciseSearch } from './exercise-search';
 
@@ -14,20 +15,7 @@ function searchNames(query: string): string[] {
 }
 
 function buildCustomExercise(name: string): Exercise {
-  return {
-    id: 'custom',
-    name,
-    aliases: [],
-    primaryMuscles: ['chest'],
-    secondaryMuscles: [],
-    equipment: 'other',
-    mediaKey: null,
-    formSteps: [],
-    isCustom: true,
-    usesBar: false,
-    isTimed: false,
-    usesAssistance: false,
-  };
+  return buildExercise('custom', { name, equipment: 'other' });
 }
 
 afterEach(() => jest.restoreAllMocks());
