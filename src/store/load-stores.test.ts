@@ -67,7 +67,7 @@ it('has the newest sessions for the first frame, and the older ones afterwards',
 
   await loadStores(phone);
 
-  expect(sessionsByStatus).toEqual({ partial: sessions.slice(0, 15), complete: sessions });
+  expect(sessionsByStatus).toEqual({ partial: sessions.slice(0, 10), complete: sessions });
 });
 
 it('loads the other records when reading one of them fails', async () => {

@@ -9,7 +9,7 @@ const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
 
 /** Enough for this week's progress, the duration multiplier and the top of History. */
-const LAUNCH_SESSION_COUNT = 15;
+const LAUNCH_SESSION_COUNT = 10;
 
 /** Lets the first frame render before the older sessions are read. */
 const BACKGROUND_LOAD_DELAY_MS = 300;
