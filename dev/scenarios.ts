@@ -63,7 +63,7 @@ export async function writeScenario(stores: Stores, scenario: Scenario): Promise
       createEditedRecord(entry.date, entry, undefined, nowMs),
     ),
   );
-  const entitlement = isPremium && (await stores.services.billing.purchase('yearly'));
+  const entitlement = isPremium && (await stores.services.billing.purchase('lifetime'));
   if (entitlement) stores.purchase.update(entitlement);
   await stores.storage.waitForWrites();
 }

@@ -2,6 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
+import * as steps from '@/domain/logging/steps';
 import { buildEntry, buildFinishedSession, buildWorkout, SECOND } from '@test/builders';
 import {
   advanceTime,
@@ -107,4 +108,15 @@ it('shows a failed write and keeps the set', async () => {
 
   expect(screen.getByText(/Couldn't save to this phone/)).toBeOnTheScreen();
   expect(countCompletedRows()).toBe(1);
+});
+
+it('does not re-render the session for a tick of the rest timer', async () => {
+  await startSession();
+  await pressButtons('Done');
+  const getSteps = jest.spyOn(steps, 'getSteps');
+
+  await advanceTime(3 * SECOND);
+
+  expect(screen.getByRole('timer')).toHaveAccessibleName(/8[78] seconds/);
+  expect(getSteps).not.toHaveBeenCalled();
 });
