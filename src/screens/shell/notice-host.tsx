@@ -9,7 +9,7 @@ import { TextButton } from '@/components/base/text-button';
 import { useAnnouncement } from '@/components/base/use-announcement';
 import { Fill } from '@/components/layout/row';
 import { useScreenInsets } from '@/components/layout/screen-metrics';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 import { useStores } from '@/store/stores-context';
 
 const WRITE_ERROR_TEXT =
@@ -20,16 +20,15 @@ export function NoticeHost(): ReactElement | null {
   const { messages, storage } = useStores();
   const hasWriteError = useStore(storage.status, (status) => status.hasWriteError);
   const notice = useStore(messages, (state) => state.notices[0]);
-  const top = useScreenInsets().top + sizes.touchTarget + spacing.xs;
+  const { top } = useScreenInsets();
+  // The notice pushes the screen down, and takes the place of its top inset.
+  const margins = { marginTop: top, marginBottom: spacing.sm - top };
   const text = hasWriteError ? WRITE_ERROR_TEXT : notice;
   useAnnouncement(text);
 
   if (!text) return null;
   return (
-    <Entrance
-      role="alert"
-      style={[styles.notice, { top, pointerEvents: hasWriteError ? 'none' : 'auto' }]}
-    >
+    <Entrance role="alert" style={[styles.notice, margins]}>
       <Icon name="alert-circle" color="danger" />
       <Fill>
         <Text variant="captionStrong">{text}</Text>
@@ -43,9 +42,8 @@ export function NoticeHost(): ReactElement | null {
 
 const styles = StyleSheet.create({
   notice: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    zIndex: 1,
+    marginHorizontal: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -14,7 +14,6 @@ import { loadStores } from '@/store/load-stores';
 import { useStores } from '@/store/stores-context';
 
 import { BackgroundTasks } from './background-tasks';
-import { NoticeHost } from './notice-host';
 import { RootStack } from './root-stack';
 import { ToastHost } from './toast-host';
 
@@ -57,7 +56,6 @@ export function RootLayout(): ReactElement | null {
       <PortalProvider>
         <RootStack />
       </PortalProvider>
-      <NoticeHost />
       <ToastHost />
     </>
   );

@@ -1,11 +1,14 @@
 import { DarkTheme, router, Stack, ThemeProvider } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Fill } from '@/components/layout/row';
 import { colors } from '@/constants/theme';
 import { useIsOnboarded } from '@/store/selectors';
 import { useStores } from '@/store/stores-context';
+
+import { NoticeHost } from './notice-host';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -19,7 +22,7 @@ const FROM_BOTTOM = { animation: 'slide_from_bottom', animationDuration: 250 } a
 function ScreenLayer({ children }: { children: ReactNode }): ReactElement {
   const isCovered = useStore(useStores().modalLayers, ({ ids }) => ids.length > 0);
   return (
-    <Fill collapsable={false} aria-hidden={isCovered}>
+    <Fill collapsable={false} aria-hidden={isCovered} style={styles.layer}>
       {children}
     </Fill>
   );
@@ -38,6 +41,7 @@ export function RootStack(): ReactElement {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <ScreenLayer>
+        <NoticeHost />
         {/* A full-screen back swipe would interrupt reading a chart by touch. */}
         <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
           <Stack.Protected guard={isOnboarded}>
@@ -61,3 +65,5 @@ export function RootStack(): ReactElement {
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({ layer: { backgroundColor: colors.background } });
