@@ -1,6 +1,6 @@
 import { test } from './fixtures';
 
-test('the library', async ({ app, page, capture }) => {
+test('the library', async ({ app, capture }) => {
   await app.launch('regular', 'thu', '/library');
   await capture('library');
   await app.tapButtons('Plate calculator');
@@ -15,7 +15,6 @@ test('the library', async ({ app, page, capture }) => {
   await app.tapButtons(/^Barbell Bench Press/);
   await capture('exercise-form');
   await app.tapControl('radio', 'Progress');
-  await page.mouse.wheel(0, 250);
   await capture('exercise-progress');
   await app.tapControl('radio', 'Plates');
   await capture('exercise-plates');

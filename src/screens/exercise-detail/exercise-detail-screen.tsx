@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { PillButton } from '@/components/base/pill-button';
 import { SegmentedControl } from '@/components/base/segmented-control';
@@ -10,7 +10,7 @@ import { FormFrames, FormSteps, MuscleCard } from '@/components/exercises/form-g
 import { EmptyState } from '@/components/layout/empty-state';
 import { Header } from '@/components/layout/header';
 import { MessageScreen } from '@/components/layout/message-screen';
-import { Footer, Screen, ScrollContent } from '@/components/layout/screen';
+import { Footer, Screen, SCROLL_CONTENT_PROPS } from '@/components/layout/screen';
 import { PlateCalculator } from '@/components/plates/plate-calculator';
 import type { Exercise } from '@/domain/exercise';
 import { createReplacement } from '@/domain/planning/prefill';
@@ -64,6 +64,14 @@ function PlatesTab({ exercise }: { exercise: Exercise }): ReactElement {
 export function ExerciseDetailScreen(): ReactElement {
   const exercise = useExercise(useLocalSearchParams<{ id: string }>().id);
   const [tab, setTab] = useState('form');
+  const scrollRef = useRef<ScrollView>(null);
+  const [titleOffset, setTitleOffset] = useState(0);
+
+  // The calculator and the chart need the space that the frames take.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: tab === 'form' ? 0 : titleOffset });
+  }, [tab, titleOffset]);
+
   if (!exercise) {
     return (
       <MessageScreen
@@ -76,9 +84,9 @@ export function ExerciseDetailScreen(): ReactElement {
   return (
     <Screen>
       <Header trailing={<ExerciseMenuButton exercise={exercise} />} />
-      <ScrollContent>
+      <ScrollView ref={scrollRef} {...SCROLL_CONTENT_PROPS}>
         <FormFrames exercise={exercise} />
-        <View>
+        <View onLayout={(event) => setTitleOffset(event.nativeEvent.layout.y)}>
           <Text role="heading" variant="title">
             {exercise.name}
           </Text>
@@ -90,7 +98,7 @@ export function ExerciseDetailScreen(): ReactElement {
         {tab === 'form' && <FormTab exercise={exercise} />}
         {tab === 'plates' && <PlatesTab exercise={exercise} />}
         {tab === 'progress' && <ProgressTab exercise={exercise} />}
-      </ScrollContent>
+      </ScrollView>
       <Footer>
         <AddToWorkoutButton exercise={exercise} />
       </Footer>
