@@ -15,6 +15,8 @@ import { describeWorkout } from '@/domain/text/workout-text';
 import type { Workout } from '@/domain/workout';
 import { useDurationMultiplier } from '@/store/selectors';
 
+const MAX_LARGE_NAME_LENGTH = 18;
+
 interface DayRowProps {
   /** Null for a workout that is on no day. */
   weekday: number | null;
@@ -63,7 +65,11 @@ export function DayRow({
         }
         title={
           workout ? (
-            <Text variant="subheading">{workout.name}</Text>
+            <Text
+              variant={workout.name.length > MAX_LARGE_NAME_LENGTH ? 'bodyStrong' : 'subheading'}
+            >
+              {workout.name}
+            </Text>
           ) : (
             <Text color="textMuted">Rest</Text>
           )
