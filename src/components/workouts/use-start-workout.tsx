@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { getSessionTotals } from '@/domain/history/session-totals';
+import { getCompletedSteps } from '@/domain/logging/steps';
 import type { CurrentSession } from '@/domain/session';
-import { formatCount } from '@/domain/text/quantities';
+import { formatStepCount } from '@/domain/text/workout-text';
 import type { Workout } from '@/domain/workout';
 import { useStores } from '@/store/stores-context';
 
@@ -42,7 +42,7 @@ export function useStartWorkout(): WorkoutStarter {
   const startPrompt = conflict && (
     <ConfirmSheet
       title={`${conflict.session.workoutName} is still going`}
-      message={`You have logged ${formatCount(getSessionTotals(conflict.session).completedSetCount, 'set')}. Resume it, or discard it to start ${conflict.workout.name}.`}
+      message={`You have logged ${formatStepCount(getCompletedSteps(conflict.session))}. Resume it, or discard it to start ${conflict.workout.name}.`}
       confirmLabel="Resume"
       onConfirm={openSession}
       onClose={() => setConflict(null)}

@@ -108,9 +108,8 @@ export function getLastCompletedStep(steps: Step[]): Step | null {
   return findMaxBy(completedSteps, (step) => Date.parse(step.set.completedAt ?? '')) ?? null;
 }
 
-/** Includes warmups. */
-export function countCompletedSteps(schedule: Schedule): number {
-  return getSteps(schedule).filter((step) => step.set.completed).length;
+export function getCompletedSteps(schedule: Schedule): Step[] {
+  return getSteps(schedule).filter((step) => step.set.completed);
 }
 
 export function isRoundPending(steps: Step[], round: Round): boolean {

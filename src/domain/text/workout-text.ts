@@ -2,7 +2,7 @@ import type { WeightUnit } from '../body';
 import { formatWeekday } from '../dates';
 import { getCompletedWorkingSets } from '../history/exercise-history';
 import { getSessionTotals } from '../history/session-totals';
-import { getWorkingSets } from '../logging/steps';
+import { getWorkingSets, type Step } from '../logging/steps';
 import { estimateWorkoutMinutes } from '../pacing/duration';
 import { getWorkoutWeekdays, type Week } from '../planning/week';
 import type { Session, SessionEntry } from '../session';
@@ -19,7 +19,7 @@ export function formatWorkoutDays(week: Week, workoutId: string): string {
 export function describeWorkout(workout: Workout, multiplier: number): string {
   if (workout.entries.length === 0) return 'No exercises yet';
   const minutes = estimateWorkoutMinutes(workout, multiplier);
-  return `${formatCount(workout.entries.length, 'exercise')}, about ${minutes} min`;
+  return `${formatCount(workout.entries.length, 'exercise')}, about ${minutes}\u00A0min`;
 }
 
 /** Returns "57 min, 5,490 kg, 15 sets". */
@@ -37,4 +37,13 @@ export function describeEntryProgress(entry: SessionEntry): string {
   if (getWorkingSets(entry).length === 0) return 'Warmup only';
   const setCount = formatCount(getWorkingSets(entry).length, 'set');
   return `${getCompletedWorkingSets(entry).length} of ${setCount} done`;
+}
+
+/** Returns "2 sets" or "2 sets and 1 warmup". As in a session's totals, a warmup is not a set. */
+export function formatStepCount(steps: readonly Step[]): string {
+  const warmupCount = steps.filter(({ set }) => set.kind === 'warmup').length;
+  const sets = formatCount(steps.length - warmupCount, 'set');
+  if (warmupCount === 0) return sets;
+  const warmups = formatCount(warmupCount, 'warmup');
+  return warmupCount === steps.length ? warmups : `${sets} and ${warmups}`;
 }

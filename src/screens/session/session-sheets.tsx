@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { AddExercisesPicker } from '@/components/exercises/exercise-picker';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { addSessionEntries } from '@/domain/logging/queue-editing';
-import { getPendingSteps, countCompletedSteps } from '@/domain/logging/steps';
+import { getPendingSteps, getCompletedSteps } from '@/domain/logging/steps';
 import type { CurrentSession } from '@/domain/session';
-import { formatCount } from '@/domain/text/quantities';
+import { formatStepCount } from '@/domain/text/workout-text';
 import { useStores } from '@/store/stores-context';
 
 import { EntrySheets } from './entry-sheets';
@@ -26,7 +26,7 @@ export function SessionSheets({ sheet, onOpenEntry, ...props }: SessionSheetsPro
   const { session, onOpenSheet, onClose } = props;
   const { currentSession } = useStores();
   const { updateSession } = useSessionActions();
-  const completedCount = countCompletedSteps(session);
+  const completedSteps = getCompletedSteps(session);
 
   switch (sheet.name) {
     case 'queue':
@@ -47,8 +47,8 @@ export function SessionSheets({ sheet, onOpenEntry, ...props }: SessionSheetsPro
     case 'finish':
       return (
         <ConfirmSheet
-          title={`Finish with ${formatCount(getPendingSteps(session).length, 'set')} left?`}
-          message={`You keep the ${formatCount(completedCount, 'set')} you logged.`}
+          title={`Finish with ${formatStepCount(getPendingSteps(session))} left?`}
+          message={`You keep the ${formatStepCount(completedSteps)} you logged.`}
           confirmLabel="Finish workout"
           cancelLabel="Keep going"
           onConfirm={currentSession.finish}
@@ -60,8 +60,8 @@ export function SessionSheets({ sheet, onOpenEntry, ...props }: SessionSheetsPro
         <ConfirmSheet
           title={`Discard ${session.workoutName}?`}
           message={
-            completedCount > 0
-              ? `The ${formatCount(completedCount, 'set')} you logged will be deleted.`
+            completedSteps.length > 0
+              ? `The ${formatStepCount(completedSteps)} you logged will be deleted.`
               : "You haven't logged a set, so there is nothing to save."
           }
           confirmLabel="Discard workout"

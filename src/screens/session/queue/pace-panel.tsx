@@ -6,7 +6,7 @@ import { Text } from '@/components/base/text';
 import { Touchable } from '@/components/base/touchable';
 import { DisplayHeader, DisplayPanel } from '@/components/layout/display-panel';
 import { Row } from '@/components/layout/row';
-import { countCompletedSteps } from '@/domain/logging/steps';
+import { getCompletedSteps } from '@/domain/logging/steps';
 import { shouldOfferFit } from '@/domain/pacing/fit';
 import type { Session } from '@/domain/session';
 
@@ -20,7 +20,7 @@ interface PacePanelProps {
 export function PacePanel({ session, onFit }: PacePanelProps): ReactElement {
   const { pace, remainingMinutes, projectedMinutes } = usePace(session);
   const minutesOver = projectedMinutes - session.targetMinutes;
-  const completedCount = countCompletedSteps(session);
+  const completedCount = getCompletedSteps(session).length;
   const offersFit = shouldOfferFit(projectedMinutes, session.targetMinutes);
   const color = offersFit ? 'accent' : 'textMuted';
   return (
