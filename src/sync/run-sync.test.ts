@@ -84,7 +84,7 @@ it('deletes on the other phone', async () => {
   expect(otherPhone.workouts.getState().items).toEqual([]);
 });
 
-it("replaces a split picked before signing in with the account's plan and settings", async () => {
+it("replaces a split picked before signing in with the account's plan", async () => {
   completeOnboarding(phone, 'lb', SPLITS[0]);
   completeOnboarding(otherPhone, 'kg', SPLITS[1]!);
 
@@ -100,6 +100,14 @@ it("replaces a split picked before signing in with the account's plan and settin
     undefined,
   ]);
   expect(phone.workouts.getState().items).toHaveLength(3);
+});
+
+it("replaces the unit picked before signing in with the account's", async () => {
+  completeOnboarding(phone, 'lb', null);
+  completeOnboarding(otherPhone, 'kg', null);
+
+  await syncInOrder(phone, otherPhone);
+
   expect(getBodyStats(otherPhone).unit).toBe('lb');
 });
 
